@@ -1,0 +1,25 @@
+import type { TrackPoint } from '../series/series';
+
+/** Returns whether the interval between two consecutive points adds distance and moving time. */
+export function isMovingInterval(from: TrackPoint, to: TrackPoint): boolean {
+  return from.segmentIndex === to.segmentIndex && !to.paused;
+}
+
+export function splitIntoSegments(points: readonly TrackPoint[]): TrackPoint[][] {
+  const segments: TrackPoint[][] = [];
+  let startIndex = 0;
+  for (let index = 1; index <= points.length; index++) {
+    if (index === points.length || points[index].segmentIndex !== points[startIndex].segmentIndex) {
+      segments.push(points.slice(startIndex, index));
+      startIndex = index;
+    }
+  }
+  return segments;
+}
+
+/** A segment of one point is a position error or a fix from a vehicle. */
+export function dropSinglePointSegments(points: readonly TrackPoint[]): TrackPoint[] {
+  return splitIntoSegments(points)
+    .filter((segment) => segment.length > 1)
+    .flat();
+}
