@@ -1,0 +1,3 @@
+import type { AuthBrowser } from './auth-browser';
+
+export const expoAuthBrowser: AuthBrowser = {};

@@ -1,0 +1,3 @@
+import type { FilePicker } from './file-picker';
+
+export const expoFilePicker: FilePicker = {};

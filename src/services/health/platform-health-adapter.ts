@@ -1,0 +1,3 @@
+import type { HealthWriter } from './health-writer';
+
+export const platformHealthWriter: HealthWriter = {};

@@ -1,0 +1,4 @@
+export interface IdGenerator {
+  /** Returns a cryptographically random, lower-case UUID. */
+  generateId: () => string;
+}

@@ -1,0 +1,3 @@
+import type { ImageSharing } from './image-sharing';
+
+export const viewShotImageSharing: ImageSharing = {};

@@ -1,0 +1,3 @@
+import type { ScreenWakeLock } from './screen-wake-lock';
+
+export const expoScreenWakeLock: ScreenWakeLock = {};

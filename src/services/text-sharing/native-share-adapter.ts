@@ -1,0 +1,3 @@
+import type { TextSharing } from './text-sharing';
+
+export const nativeTextSharing: TextSharing = {};

@@ -1,0 +1,3 @@
+import type { WatchLink } from './watch-link';
+
+export const nativeWatchLink: WatchLink = {};

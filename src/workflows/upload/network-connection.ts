@@ -1,0 +1,11 @@
+import type { Unsubscribe } from '@/services/unsubscribe';
+
+import type { BackgroundWorkflow, WorkflowContext } from '../workflow';
+
+export class NetworkConnection implements BackgroundWorkflow {
+  constructor(private readonly context: WorkflowContext) {}
+
+  startWorkflow(): Unsubscribe {
+    return () => undefined;
+  }
+}
