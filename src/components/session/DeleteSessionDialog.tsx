@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import type { Session } from '@/domain/session/session';
+import { getLocalStart, PADDLE_TYPE_NOUNS } from '@/domain/session/session-labels';
+import { formatDistance, joinQuantity } from '@/domain/units';
+import { useRuntime } from '@/hooks/use-runtime';
+import { useSettings } from '@/hooks/use-settings';
+import { useToast } from '@/hooks/use-toast';
+
+interface DeleteSessionDialogProps {
+  session: Session;
+  onClose: () => void;
+  onDeleted?: () => void;
+}
+
+export function DeleteSessionDialog({
+  session,
+  onClose,
+  onDeleted,
+}: DeleteSessionDialogProps): ReactNode {
+  const { sessionStore } = useRuntime();
+  const showToast = useToast();
+  const distance = joinQuantity(formatDistance(session.distanceM, useSettings().distanceUnit));
+  const date = getLocalStart(session).format('D MMMM');
+  const scope = session.ownerUid === null ? 'this phone' : 'all your devices';
+
+  const deleteSession = (): void => {
+    onClose();
+    sessionStore
+      .deleteSession(session.id)
+      .then(onDeleted, () => showToast('Could not delete this paddle. Try again.'));
+  };
+
+  return (
+    <ConfirmDialog
+      icon="trash-can-outline"
+      title="Delete this paddle?"
+      message={`Your ${distance} ${PADDLE_TYPE_NOUNS[session.type]} on ${date} will be removed from ${scope}. This can’t be undone.`}
+      confirmLabel="Delete paddle"
+      onConfirm={deleteSession}
+      onDismiss={onClose}
+    />
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+
+import { ListGroup } from '@/components/ui/ListGroup';
+import { Section } from '@/components/ui/Section';
+import { PACE_UNIT_LABELS } from '@/domain/units';
+
+import { ChoiceSetting } from './ChoiceSetting';
+
+const DISTANCE_OPTIONS = [
+  { value: 'km', label: 'km' },
+  { value: 'mi', label: 'mi' },
+] as const;
+
+const PACE_OPTIONS = (['perKm', 'perMi', 'per500m'] as const).map((value) => ({
+  value,
+  label: PACE_UNIT_LABELS[value],
+}));
+
+export function UnitSettings(): ReactNode {
+  return (
+    <Section title="Units">
+      <ListGroup>
+        <ChoiceSetting name="distanceUnit" label="Distance" options={DISTANCE_OPTIONS} />
+        <ChoiceSetting name="paceUnit" label="Pace" options={PACE_OPTIONS} />
+      </ListGroup>
+    </Section>
+  );
+}
