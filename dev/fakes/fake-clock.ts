@@ -1,0 +1,15 @@
+import type { Clock } from '@/services/clock/clock';
+
+export interface FakeClock extends Clock {
+  setTime: (time: number) => void;
+}
+
+export function createFakeClock(initialTime: number): FakeClock {
+  let currentTime = initialTime;
+  return {
+    getTime: () => currentTime,
+    setTime(time) {
+      currentTime = time;
+    },
+  };
+}

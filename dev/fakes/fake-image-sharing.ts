@@ -1,0 +1,7 @@
+import type { ImageSharing } from '@/services/image-sharing/image-sharing';
+
+export interface FakeImageSharing extends ImageSharing {}
+
+export function createFakeImageSharing(): FakeImageSharing {
+  return {};
+}

@@ -1,0 +1,7 @@
+import type { TextSharing } from '@/services/text-sharing/text-sharing';
+
+export interface FakeTextSharing extends TextSharing {}
+
+export function createFakeTextSharing(): FakeTextSharing {
+  return {};
+}

@@ -1,0 +1,3 @@
+import type { ScenarioFactory } from './scenario';
+
+export const createSessionScenarios: ScenarioFactory = () => ({});
