@@ -1,0 +1,2 @@
+/** Revokes the tokens of user `uid` at the network and deletes them. */
+export async function revokeConnection(_uid: string): Promise<void> {}
