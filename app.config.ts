@@ -7,6 +7,7 @@ import { version } from './package.json';
 
 const APPLICATION_ID = 'app.wakeline.paddle';
 const BACKGROUND_COLOR = '#080A0D';
+const NOTIFICATION_ICON_PATH = './assets/notification-icon.png';
 const LOCATION_PERMISSION_TEXT =
   'Wakeline uses your location to draw your route, measure distance and pace, and show local weather.';
 
@@ -25,6 +26,8 @@ const config: ExpoConfig = {
     buildNumber: '1',
     appleTeamId: process.env.APPLE_TEAM_ID,
     config: { usesNonExemptEncryption: false },
+    // Spoken splits play with the screen locked.
+    infoPlist: { UIBackgroundModes: ['audio'] },
   },
   android: {
     package: APPLICATION_ID,
@@ -54,12 +57,19 @@ const config: ExpoConfig = {
         // The app never asks for "Always", but App Store validation requires a text for the linked API.
         locationAlwaysAndWhenInUsePermission: LOCATION_PERMISSION_TEXT,
         locationAlwaysPermission: false,
+        motionUsagePermission: 'Wakeline uses motion data on your watch to count strokes.',
+        androidForegroundServiceIcon: NOTIFICATION_ICON_PATH,
         isIosBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
       },
     ],
+    // Background playback would add an Android media service, which speech does not need.
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
+    ['expo-notifications', { icon: NOTIFICATION_ICON_PATH }],
     './plugins/with-storage-limits.ts',
-    './plugins/with-recording-aids.ts',
     './plugins/with-health.ts',
     './plugins/with-watchos-target.ts',
     './plugins/with-wear-module.ts',

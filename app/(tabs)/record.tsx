@@ -5,6 +5,7 @@ import { LocationAccessNotice } from '@/components/record-setup/LocationAccessNo
 import { PaddleTypePicker } from '@/components/record-setup/PaddleTypePicker';
 import { RecordingInProgress } from '@/components/record-setup/RecordingInProgress';
 import { StartButton } from '@/components/record-setup/StartButton';
+import { StartOptions } from '@/components/record-setup/StartOptions';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
@@ -38,6 +39,9 @@ export default function RecordRoute(): ReactNode {
           <ListGroup>
             <GpsStatusItem />
             <LaunchWeatherItems />
+          </ListGroup>
+          <ListGroup>
+            <StartOptions />
           </ListGroup>
         </Section>
       )}

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 
 import { AccountSettings } from '@/components/account/AccountSettings';
 import { ConnectionSettings } from '@/components/connections/ConnectionSettings';
-import { RecordingSettings } from '@/components/record-setup/RecordingSettings';
 import { AppearanceSettings } from '@/components/settings/AppearanceSettings';
 import { AppVersion } from '@/components/settings/AppVersion';
+import { RecordingSettings } from '@/components/settings/RecordingSettings';
 import { UnitSettings } from '@/components/settings/UnitSettings';
 import { UnreadableSettingsNotice } from '@/components/settings/UnreadableSettingsNotice';
 import { TransferSettings } from '@/components/transfer/TransferSettings';

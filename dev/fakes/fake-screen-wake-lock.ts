@@ -1,7 +1,18 @@
 import type { ScreenWakeLock } from '@/services/screen-wake-lock/screen-wake-lock';
 
-export interface FakeScreenWakeLock extends ScreenWakeLock {}
+export interface FakeScreenWakeLock extends ScreenWakeLock {
+  isHeld: boolean;
+}
 
 export function createFakeScreenWakeLock(): FakeScreenWakeLock {
-  return {};
+  const fake: FakeScreenWakeLock = {
+    isHeld: false,
+    acquireLock() {
+      fake.isHeld = true;
+      return () => {
+        fake.isHeld = false;
+      };
+    },
+  };
+  return fake;
 }

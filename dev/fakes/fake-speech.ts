@@ -1,7 +1,10 @@
 import type { Speech } from '@/services/speech/speech';
 
-export interface FakeSpeech extends Speech {}
+export interface FakeSpeech extends Speech {
+  spokenTexts: string[];
+}
 
 export function createFakeSpeech(): FakeSpeech {
-  return {};
+  const spokenTexts: string[] = [];
+  return { spokenTexts, speakText: (text) => spokenTexts.push(text) };
 }

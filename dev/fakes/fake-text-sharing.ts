@@ -1,7 +1,16 @@
 import type { TextSharing } from '@/services/text-sharing/text-sharing';
 
-export interface FakeTextSharing extends TextSharing {}
+export interface FakeTextSharing extends TextSharing {
+  sharedTexts: string[];
+}
 
 export function createFakeTextSharing(): FakeTextSharing {
-  return {};
+  const sharedTexts: string[] = [];
+  return {
+    sharedTexts,
+    shareText(text) {
+      sharedTexts.push(text);
+      return Promise.resolve();
+    },
+  };
 }

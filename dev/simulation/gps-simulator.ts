@@ -33,7 +33,7 @@ async function emitElapsedFixes(location: FakeLocationService, durationSec: numb
   await location.emitFixes(fixes);
 }
 
-function advanceClock(durationSec: number): void {
+export function advanceClock(durationSec: number): void {
   simulationState.setState(({ clockOffsetMs }) => ({
     clockOffsetMs: clockOffsetMs + durationSec * 1000,
   }));

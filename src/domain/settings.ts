@@ -4,7 +4,6 @@ import { paddleTypeSchema } from './session/session';
 
 export const MIN_CADENCE_RANGE_SPM = { min: 10, max: 120 };
 export const ALERT_GRACE_RANGE_SEC = { min: 5, max: 120 };
-export const START_DELAYS_SEC = [0, 30, 60, 120] as const;
 
 export const settingsSchema = z.object({
   appearance: z.enum(['dark', 'light', 'system']).default('dark'),
@@ -13,7 +12,7 @@ export const settingsSchema = z.object({
   windUnit: z.enum(['kmh', 'mph', 'knots', 'mps']).default('kmh'),
   temperatureUnit: z.enum(['celsius', 'fahrenheit']).default('celsius'),
   lastPaddleType: paddleTypeSchema.default('kayak'),
-  startDelaySec: z.literal(START_DELAYS_SEC).default(0),
+  startDelaySec: z.literal([0, 30, 60, 120]).default(0),
   keepScreenOn: z.boolean().default(false),
   spokenSplitsEnabled: z.boolean().default(false),
   healthEnabled: z.boolean().default(false),

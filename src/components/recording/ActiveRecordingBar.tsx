@@ -16,7 +16,7 @@ import { useSettings } from '@/hooks/use-settings';
 import { useTheme } from '@/themes/theme-context';
 import { radii, spacing } from '@/themes/tokens';
 
-import { STATUS_APPEARANCE } from './status-appearance';
+import { STATUS_APPEARANCE, WRITE_FAILURE_APPEARANCE } from './status-appearance';
 
 export const ACTIVE_RECORDING_BAR_HEIGHT = 52;
 
@@ -32,9 +32,11 @@ function RecordingLink({ recording }: { recording: RecordingSnapshot }): ReactNo
   const { isNarrow } = useCompactLayout();
   const now = useCurrentTime(1000);
   const isInterrupted = useRecorderState((state) => state.isInterrupted);
-  const { title, icon, tone } = isInterrupted
-    ? INTERRUPTED_APPEARANCE
+  const hasWriteFailed = useRecorderState((state) => state.hasWriteFailed);
+  const liveAppearance = hasWriteFailed
+    ? WRITE_FAILURE_APPEARANCE
     : STATUS_APPEARANCE[getRecordingStatus(recording, now)];
+  const { title, icon, tone } = isInterrupted ? INTERRUPTED_APPEARANCE : liveAppearance;
   return (
     <Touchable
       accessibilityHint="Opens the recording"

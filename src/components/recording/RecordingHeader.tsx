@@ -17,16 +17,28 @@ import { spacing } from '@/themes/tokens';
 interface RecordingHeaderProps {
   recording: RecordingSnapshot;
   status: RecordingStatus;
+  isLocked: boolean;
+  onLock: () => void;
 }
 
-export function RecordingHeader({ recording, status }: RecordingHeaderProps): ReactNode {
+export function RecordingHeader({
+  recording,
+  status,
+  isLocked,
+  onLock,
+}: RecordingHeaderProps): ReactNode {
   const { distanceUnit } = useSettings();
   const { isNarrow } = useCompactLayout();
   const isRecording = status === 'recording';
   const accuracyM = recording.latestFix?.accuracyM ?? null;
   return (
     <View style={styles.header}>
-      <IconButton icon="chevron-down" label="Hide, and keep recording" onPress={navigateBack} />
+      <IconButton
+        icon="chevron-down"
+        label="Hide, and keep recording"
+        disabled={isLocked}
+        onPress={navigateBack}
+      />
       <View style={styles.type}>
         <Icon name={PADDLE_TYPE_ICONS[recording.type]} size={24} color="accent" />
         {!(isNarrow && isRecording) && (
@@ -41,6 +53,13 @@ export function RecordingHeader({ recording, status }: RecordingHeaderProps): Re
           label={formatShortDistance(accuracyM, distanceUnit)}
         />
       )}
+      <IconButton
+        isTinted
+        icon={isLocked ? 'lock' : 'lock-open-variant-outline'}
+        label="Lock touches"
+        disabled={isLocked}
+        onPress={onLock}
+      />
     </View>
   );
 }

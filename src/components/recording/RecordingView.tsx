@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { LiveMap } from '@/components/route-map/LiveMap';
@@ -7,46 +7,71 @@ import { Surface } from '@/components/ui/Surface';
 import type { RecordingSnapshot } from '@/domain/recording/recording';
 import { computeElapsedSec, getRecordingStatus } from '@/domain/recording/recording-status';
 import { useCurrentTime } from '@/hooks/use-current-time';
-import { useRecorderState } from '@/hooks/use-recorder-state';
+import { useServices } from '@/hooks/use-runtime';
+import { useSettings } from '@/hooks/use-settings';
 
+import { Countdown, CountdownControls } from './Countdown';
+import { LaunchStrip } from './LaunchStrip';
 import { LiveMetrics } from './LiveMetrics';
+import { RecordingBanners } from './RecordingBanners';
 import { RecordingControls } from './RecordingControls';
 import { RecordingHeader } from './RecordingHeader';
-import { STATUS_APPEARANCE } from './status-appearance';
-import { StatusBanner } from './StatusBanner';
+import { UnlockControl } from './UnlockControl';
 
 /** Shorter than a second, so that timer drift never makes the elapsed time skip a value. */
 const CLOCK_INTERVAL_MS = 500;
 
 export function RecordingView({ recording }: { recording: RecordingSnapshot }): ReactNode {
+  const { screenWakeLock } = useServices();
+  const { keepScreenOn } = useSettings();
+  const [isLocked, setIsLocked] = useState(false);
   const now = useCurrentTime(CLOCK_INTERVAL_MS);
-  const hasWriteFailed = useRecorderState((state) => state.hasWriteFailed);
   const status = getRecordingStatus(recording, now);
-  const banner = status === 'recording' ? null : STATUS_APPEARANCE[status];
+  const { points, position } = recording;
+
+  useEffect(
+    () => (keepScreenOn ? screenWakeLock.acquireLock() : undefined),
+    [keepScreenOn, screenWakeLock],
+  );
+
+  const controls =
+    status === 'countdown' ? (
+      <CountdownControls />
+    ) : (
+      <RecordingControls recording={recording} now={now} />
+    );
 
   return (
     <ScrollScreen
       bounces={false}
-      header={<RecordingHeader recording={recording} status={status} />}
-      footer={<RecordingControls recording={recording} now={now} />}
+      header={
+        <RecordingHeader
+          recording={recording}
+          status={status}
+          isLocked={isLocked}
+          onLock={() => setIsLocked(true)}
+        />
+      }
+      footer={isLocked ? <UnlockControl onUnlock={() => setIsLocked(false)} /> : controls}
     >
-      <Surface isPadded={false} tone={banner?.tone} style={styles.mapCard}>
-        {hasWriteFailed && (
-          <StatusBanner
-            icon="content-save-alert-outline"
-            tone="danger"
-            title="Storage full"
-            message="Free up space and keep Wakeline open. Saving retries by itself."
+      {status === 'countdown' ? (
+        <Countdown remainingMs={recording.startTime - now} />
+      ) : (
+        <>
+          <Surface isPadded={false} style={styles.mapCard}>
+            <RecordingBanners status={status} isLocked={isLocked} />
+            <LiveMap recording={recording} />
+            {position && (
+              <LaunchStrip points={points} position={position} now={now} disabled={isLocked} />
+            )}
+          </Surface>
+          <LiveMetrics
+            recording={recording}
+            elapsedSec={computeElapsedSec(recording, now)}
+            isMoving={status === 'recording'}
           />
-        )}
-        {banner && <StatusBanner {...banner} />}
-        <LiveMap recording={recording} />
-      </Surface>
-      <LiveMetrics
-        recording={recording}
-        elapsedSec={computeElapsedSec(recording, now)}
-        isMoving={status === 'recording'}
-      />
+        </>
+      )}
     </ScrollScreen>
   );
 }

@@ -10,6 +10,12 @@ export interface StatusAppearance {
 }
 
 export const STATUS_APPEARANCE: Record<RecordingStatus, StatusAppearance> = {
+  countdown: {
+    title: 'Starting soon',
+    message: 'Stow your phone and launch',
+    icon: 'timer-outline',
+    tone: 'accent',
+  },
   recording: {
     title: 'Recording',
     message: 'Your route is being recorded',
@@ -46,4 +52,11 @@ export const STATUS_APPEARANCE: Record<RecordingStatus, StatusAppearance> = {
     icon: 'crosshairs-off',
     tone: 'danger',
   },
+};
+
+export const WRITE_FAILURE_APPEARANCE: StatusAppearance = {
+  title: 'Storage full',
+  message: 'Still recording. Free up space so that your paddle can be saved.',
+  icon: 'content-save-alert-outline',
+  tone: 'danger',
 };

@@ -5,10 +5,12 @@ import type { RecordingSnapshot } from './recording';
 const MIN_SESSION_DURATION_SEC = 60;
 
 export type RecordingStatus =
-  'recording' | 'paused' | 'autoPaused' | 'searching' | 'weakSignal' | 'signalLost';
+  'countdown' | 'recording' | 'paused' | 'autoPaused' | 'searching' | 'weakSignal' | 'signalLost';
 
 export function getRecordingStatus(recording: RecordingSnapshot, now: number): RecordingStatus {
   if (recording.state === 'paused') return 'paused';
+  // The point count excludes a recording whose device clock was set back.
+  if (now < recording.startTime && recording.pointCount === 0) return 'countdown';
   if (!recording.latestFix) return 'searching';
   const signal = classifyGpsSignal(recording.latestFix, now);
   if (signal === 'searching') return 'signalLost';

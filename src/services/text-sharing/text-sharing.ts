@@ -1,1 +1,3 @@
-export interface TextSharing {}
+export interface TextSharing {
+  shareText: (text: string) => Promise<void>;
+}
