@@ -1,7 +1,16 @@
 import type { ReactNode } from 'react';
 
+import { ListGroup } from '@/components/ui/ListGroup';
 import type { Session } from '@/domain/session/session';
 
-export function SessionConnections(_props: { session: Session }): ReactNode {
-  return null;
+import { SessionHealthItem } from './SessionHealthItem';
+import { SessionUploadItem } from './SessionUploadItem';
+
+export function SessionConnections({ session }: { session: Session }): ReactNode {
+  return (
+    <ListGroup>
+      <SessionUploadItem session={session} />
+      <SessionHealthItem session={session} />
+    </ListGroup>
+  );
 }
