@@ -19,10 +19,14 @@ export class CloudError extends Error {
 
 /** Calls the project's callable Cloud Functions with the signed-in user's ID token. */
 export interface CloudFunctions {
-  /** @throws CloudError, also when the response does not satisfy `responseSchema`. */
+  /**
+   * `timeoutMs` defaults to 70 s.
+   * @throws CloudError, also when the response does not satisfy `responseSchema`.
+   */
   callFunction: <Response>(
     name: string,
     request: unknown,
     responseSchema: z.ZodType<Response>,
+    timeoutMs?: number,
   ) => Promise<Response>;
 }
