@@ -1,15 +1,143 @@
+import { Mutex } from 'async-mutex';
+import { createStore } from 'zustand/vanilla';
+
+import { CloudError } from '@/services/cloud-functions/cloud-functions';
+import type { CloudSync } from '@/services/cloud-sync/cloud-sync';
 import type { Unsubscribe } from '@/services/unsubscribe';
 
 import type { AccountManager } from '../account/account-manager';
 import type { BackgroundWorkflow, WorkflowContext } from '../workflow';
+import { pullChanges } from './pull-changes';
+import { pushChanges, type RefusedSession } from './push-changes';
+import { SyncCheckpoint } from './sync-checkpoint';
+import { hasNewQueuedChange } from './sync-queue';
+import type { SyncProgress, SyncRun } from './sync-run';
 
+/** Changes in quick succession share one push. */
+const CHANGE_DEBOUNCE_MS = 1000;
+const RETRY_DELAY_MS = 60_000;
+
+export type SyncFailure = 'unreachable' | 'unauthenticated' | 'server' | 'storage';
+
+export interface SyncState {
+  isSyncing: boolean;
+  progress: SyncProgress | null;
+  /** Why the last sync ended early. */
+  failure: SyncFailure | null;
+  refusedSessions: readonly RefusedSession[];
+  lastSyncTime: number | null;
+}
+
+const INITIAL_STATE: SyncState = {
+  isSyncing: false,
+  progress: null,
+  failure: null,
+  refusedSessions: [],
+  lastSyncTime: null,
+};
+
+function classifyError(error: unknown): SyncFailure {
+  // A sync uses only the cloud and local storage.
+  if (!(error instanceof CloudError)) return 'storage';
+  if (error.code === 'unreachable') return 'unreachable';
+  return error.code === 'unauthenticated' ? 'unauthenticated' : 'server';
+}
+
+/** Decides when to sync, and runs one sync at a time: a push of the queue, then a pull. */
 export class SyncEngine implements BackgroundWorkflow {
+  readonly state = createStore<SyncState>(() => INITIAL_STATE);
+  private readonly syncMutex = new Mutex();
+  private nextSync: Promise<void> | null = null;
+  private timer: ReturnType<typeof setTimeout> | undefined;
+  private isStarted = false;
+
   constructor(
     private readonly context: WorkflowContext,
     private readonly account: AccountManager,
   ) {}
 
   startWorkflow(): Unsubscribe {
-    return () => undefined;
+    const { services, sessionStore } = this.context;
+    const syncIfTrue = (condition: boolean): void => {
+      if (condition) void this.syncSessions();
+    };
+    this.isStarted = true;
+    const subscriptions = [
+      // At launch, this fires when Firebase confirms the stored sign-in.
+      this.account.state.subscribe(({ user }, { user: previousUser }) => {
+        this.state.setState(user?.uid === previousUser?.uid ? { failure: null } : INITIAL_STATE);
+        void this.syncSessions();
+      }),
+      sessionStore.state.subscribe((state, previousState) => {
+        if (hasNewQueuedChange(state, previousState)) this.scheduleSync(CHANGE_DEBOUNCE_MS);
+      }),
+      services.appLifecycle.addListener(syncIfTrue),
+      services.connectivity.addListener(syncIfTrue),
+    ];
+    return () => {
+      this.isStarted = false;
+      clearTimeout(this.timer);
+      for (const unsubscribe of subscriptions) unsubscribe();
+    };
+  }
+
+  /** Resolves when a sync that started after this call has ended. `state` reports a failure. */
+  syncSessions(): Promise<void> {
+    this.nextSync ??= this.syncMutex.runExclusive(() => {
+      this.nextSync = null;
+      return this.runSync();
+    });
+    return this.nextSync;
+  }
+
+  private getActiveUid(): string | null {
+    return this.isStarted ? this.account.getSignedInUid() : null;
+  }
+
+  private scheduleSync(delayMs: number): void {
+    clearTimeout(this.timer);
+    if (this.getActiveUid() === null) return;
+    this.timer = setTimeout(() => void this.syncSessions(), delayMs);
+  }
+
+  /** Ignores the result of a sync whose account has signed out. */
+  private publishState(uid: string, changes: Partial<SyncState>): void {
+    if (this.getActiveUid() === uid) this.state.setState(changes);
+  }
+
+  private async runSync(): Promise<void> {
+    const { appLifecycle, cloudSync } = this.context.services;
+    const uid = this.getActiveUid();
+    if (uid === null || !cloudSync) return;
+    clearTimeout(this.timer);
+    this.publishState(uid, { isSyncing: true });
+    const failure = await this.exchangeChanges(uid, cloudSync).then(() => null, classifyError);
+    this.publishState(uid, { isSyncing: false, progress: null, failure });
+
+    const isTransient = failure === 'unreachable' || failure === 'server';
+    if (isTransient && appLifecycle.isForeground()) this.scheduleSync(RETRY_DELAY_MS);
+  }
+
+  private async exchangeChanges(uid: string, cloudSync: CloudSync): Promise<void> {
+    const { services, sessionStore } = this.context;
+    const checkpoint = await SyncCheckpoint.loadCheckpoint(services.storage, uid);
+    this.publishState(uid, { lastSyncTime: checkpoint.getValue().lastSyncTime });
+    if (!services.connectivity.isOnline()) return;
+
+    const run: SyncRun = {
+      uid,
+      cloudSync,
+      sessionStore,
+      checkpoint,
+      throwIfCancelled: () => {
+        if (this.getActiveUid() !== uid) throw new Error(`The sync for uid ${uid} was cancelled`);
+      },
+      reportProgress: (progress) => this.publishState(uid, { progress }),
+    };
+    this.publishState(uid, { refusedSessions: await pushChanges(run), progress: null });
+    await pullChanges(run);
+    const lastSyncTime = services.clock.getTime();
+    await checkpoint.saveLastSyncTime(lastSyncTime);
+    this.publishState(uid, { lastSyncTime });
   }
 }
