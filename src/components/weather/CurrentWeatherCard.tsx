@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { QuantityText } from '@/components/ui/QuantityText';
+import { Surface } from '@/components/ui/Surface';
+import { WindDial } from '@/components/wind/WindDial';
+import { getCompassPoint } from '@/domain/compass';
+import { isSunUp } from '@/domain/weather/daylight-outlook';
+import {
+  describeConditions,
+  describeGusts,
+  describeReading,
+} from '@/domain/weather/weather-labels';
+import type { WeatherReport, WindReading } from '@/domain/weather/weather-report';
+import { formatWindSpeed } from '@/domain/weather/weather-units';
+import { getWindDirectionDeg } from '@/domain/weather/wind-strength';
+import { useCompactLayout } from '@/hooks/use-compact-layout';
+import { useSettings } from '@/hooks/use-settings';
+import { spacing } from '@/themes/tokens';
+
+import { ConditionIcon } from './ConditionIcon';
+
+function formatHeading(wind: WindReading): string {
+  const directionDeg = getWindDirectionDeg(wind);
+  if (directionDeg !== null) return `Wind from ${getCompassPoint(directionDeg).abbreviation}`;
+  return wind.windMps === null ? 'No wind data' : 'Wind';
+}
+
+export function CurrentWeatherCard({ report }: { report: WeatherReport }): ReactNode {
+  const settings = useSettings();
+  const { isNarrow } = useCompactLayout();
+  const { current } = report;
+  return (
+    <Surface accessible aria-label={describeReading(current, settings)} style={styles.card}>
+      <View style={styles.values}>
+        <AppText variant="label" color="textSecondary">
+          {formatHeading(current)}
+        </AppText>
+        <QuantityText
+          {...formatWindSpeed(current.windMps, settings.windUnit)}
+          fontSize={isNarrow ? 60 : 76}
+          maxFontScale={1}
+        />
+        <AppText variant="bodyStrong">{describeGusts(current, settings.windUnit)}</AppText>
+        <View style={styles.conditions}>
+          <ConditionIcon
+            condition={current.condition}
+            isDaytime={isSunUp(report, report.fetchedAt)}
+          />
+          <AppText color="textSecondary" style={styles.conditionsText}>
+            {describeConditions(current, settings.temperatureUnit)}
+          </AppText>
+        </View>
+      </View>
+      <WindDial wind={current} size={isNarrow ? 112 : 144} />
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  values: { flex: 1 },
+  conditions: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginTop: spacing.sm,
+  },
+  conditionsText: { flex: 1 },
+});
