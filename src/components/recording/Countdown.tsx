@@ -48,5 +48,5 @@ export function CountdownControls(): ReactNode {
 
 const styles = StyleSheet.create({
   countdown: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
-  hint: { maxWidth: 290 },
+  hint: { maxWidth: 250 },
 });

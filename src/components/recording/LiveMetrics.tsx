@@ -38,7 +38,7 @@ export function LiveMetrics({ recording, elapsedSec, isMoving }: LiveMetricsProp
     </View>
   );
 
-  if (isShort) {
+  if (isShort || !isMoving) {
     return (
       <View style={styles.metrics}>
         <View style={styles.row}>
