@@ -22,7 +22,11 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     timezoneId: 'Europe/London',
     actionTimeout: 30_000,
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+      // Without a GPU, software rendering is faster than an emulated one.
+      args: ['--disable-gpu', '--disable-gpu-rasterization'],
+    },
   },
   webServer: {
     command: `expo start dev --localhost --port ${PORT}`,
