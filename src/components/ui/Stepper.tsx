@@ -1,0 +1,87 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getTintColor } from '@/themes/theme';
+import { useTheme } from '@/themes/theme-context';
+import { radii, touchTargets } from '@/themes/tokens';
+
+import { Icon } from './Icon';
+import { QuantityText } from './QuantityText';
+import { Touchable } from './Touchable';
+
+const REPEAT_INTERVAL_MS = 90;
+
+export interface StepperProps {
+  /** Completes the buttons' accessible names: "Increase minimum cadence". */
+  valueName: string;
+  value: number;
+  unit: string;
+  min: number;
+  max: number;
+  step?: number;
+  onChange: (value: number) => void;
+}
+
+/** A number between a minus and a plus button. Holding a button repeats it. */
+export function Stepper({
+  valueName,
+  value,
+  unit,
+  min,
+  max,
+  step = 1,
+  onChange,
+}: StepperProps): ReactNode {
+  const backgroundColor = getTintColor(useTheme(), 'accent');
+  const [heldDelta, setHeldDelta] = useState(0);
+  const addDelta = (delta: number): number => Math.min(max, Math.max(min, value + delta));
+  const repeatedValue = addDelta(heldDelta);
+
+  useEffect(() => {
+    if (repeatedValue === value) return;
+    const timer = setTimeout(() => onChange(repeatedValue), REPEAT_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, [repeatedValue, value, onChange]);
+
+  const renderButton = (delta: number): ReactNode => {
+    const isAtLimit = addDelta(delta) === value;
+    return (
+      <Touchable
+        aria-label={`${delta < 0 ? 'Decrease' : 'Increase'} ${valueName}`}
+        aria-valuetext={`${value} ${unit}`}
+        disabled={isAtLimit}
+        onPress={() => onChange(addDelta(delta))}
+        // A button that reaches its limit is disabled while held, and reports no release.
+        onPressIn={() => setHeldDelta(0)}
+        onLongPress={() => setHeldDelta(delta)}
+        onPressOut={() => setHeldDelta(0)}
+        style={[styles.button, { backgroundColor }, isAtLimit && styles.disabled]}
+      >
+        <Icon name={delta < 0 ? 'minus' : 'plus'} size={24} color="accent" />
+      </Touchable>
+    );
+  };
+
+  return (
+    <View style={styles.stepper}>
+      {renderButton(-step)}
+      <View style={styles.value}>
+        <QuantityText value={String(value)} unit={unit} fontSize={28} />
+      </View>
+      {renderButton(step)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { flexDirection: 'row', alignItems: 'center' },
+  button: {
+    width: touchTargets.standard,
+    height: touchTargets.standard,
+    borderRadius: radii.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  disabled: { opacity: 0.4 },
+  value: { minWidth: 76, alignItems: 'center' },
+});
