@@ -5,12 +5,26 @@ import { parseArgs } from 'node:util';
 import { z } from 'zod';
 
 import { writeGpx } from '@/domain/gpx/write-gpx';
+import { DEFAULT_SETTINGS } from '@/domain/settings';
 
-import { recordingFileSchema, replayRecording } from '../replay/replay-recording';
+import { replayGpx } from '../replay/replay-gpx';
+import {
+  recordingFileSchema,
+  replayRecording,
+  type ReplayResult,
+} from '../replay/replay-recording';
+
+/** A `.json` file is a recording. Any other file goes to the importer, which checks its content. */
+async function replayInput(inputPath: string): Promise<ReplayResult> {
+  if (path.extname(inputPath).toLowerCase() !== '.json') {
+    return replayGpx(inputPath, DEFAULT_SETTINGS.lastPaddleType);
+  }
+  const text = new TextDecoder().decode(await readFile(inputPath));
+  return replayRecording(recordingFileSchema.parse(JSON.parse(text)));
+}
 
 async function replayFile(inputPath: string, gpxOutputDirectory?: string): Promise<object> {
-  const text = new TextDecoder().decode(await readFile(inputPath));
-  const { session, runtime } = await replayRecording(recordingFileSchema.parse(JSON.parse(text)));
+  const { session, runtime } = await replayInput(inputPath);
   if (gpxOutputDirectory !== undefined) {
     const outputPath = path.join(gpxOutputDirectory, `${path.parse(inputPath).name}.gpx`);
     await mkdir(gpxOutputDirectory, { recursive: true });
