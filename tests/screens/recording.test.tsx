@@ -72,6 +72,15 @@ describe('Recording', () => {
     }
   });
 
+  it('renders background fixes only on returning to the foreground', async () => {
+    const { services } = await renderRecording(100);
+    act(() => services.appLifecycle.setForeground(false));
+    await act(() => deliverFixes(services, createFixes({ durationSec: 400 })));
+    expect(screen.getByLabelText('Distance: 0.25 km')).toBeOnTheScreen();
+    await act(async () => services.appLifecycle.setForeground(true));
+    expect(screen.getByLabelText('Distance: 1.00 km')).toBeOnTheScreen();
+  });
+
   it('shows a banner while paused', async () => {
     await renderRecording(100);
     await pressButton('Pause');
