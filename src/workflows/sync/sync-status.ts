@@ -8,7 +8,7 @@ export type SyncStatus =
   | { kind: 'signInNeeded'; queuedCount: number }
   | { kind: 'offline'; queuedCount: number }
   | { kind: 'syncing'; progress: SyncProgress | null }
-  | { kind: 'failed'; failure: Exclude<SyncFailure, 'unauthenticated'>; queuedCount: number }
+  | { kind: 'failed'; failure: Exclude<SyncFailure, 'unauthenticated'> }
   | { kind: 'refused'; refusedCount: number }
   | { kind: 'upToDate'; lastSyncTime: number };
 
@@ -30,7 +30,7 @@ export function computeSyncStatus(input: SyncStatusInput): SyncStatus {
   }
   if (!isOnline) return { kind: 'offline', queuedCount };
   if (isSyncing) return { kind: 'syncing', progress };
-  if (failure) return { kind: 'failed', failure, queuedCount };
+  if (failure) return { kind: 'failed', failure };
   if (refusedSessions.length > 0) return { kind: 'refused', refusedCount: refusedSessions.length };
   // A sync is about to start: after the debounce, or once the sign-in is confirmed.
   if (queuedCount > 0 || lastSyncTime === null) return { kind: 'syncing', progress: null };

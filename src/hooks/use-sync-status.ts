@@ -1,0 +1,23 @@
+import { useSyncExternalStore } from 'react';
+import { useStore } from 'zustand';
+
+import { listQueuedRecords } from '@/workflows/sync/sync-queue';
+import { computeSyncStatus, type SyncStatus } from '@/workflows/sync/sync-status';
+
+import { useAccountState } from './use-account-state';
+import { useRuntime } from './use-runtime';
+
+export function useQueuedCount(): number {
+  return useStore(useRuntime().sessionStore.state, (state) => listQueuedRecords(state).length);
+}
+
+export function useSyncStatus(): SyncStatus {
+  const { services, sync } = useRuntime();
+  const { addListener, isOnline } = services.connectivity;
+  return computeSyncStatus({
+    accountStatus: useAccountState().status,
+    syncState: useStore(sync.state),
+    isOnline: useSyncExternalStore(addListener, isOnline),
+    queuedCount: useQueuedCount(),
+  });
+}
