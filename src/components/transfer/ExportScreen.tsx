@@ -24,6 +24,11 @@ export function ExportScreen(): ReactNode {
   if (state.status === 'running') {
     return (
       <ExportLayout footer={<Button variant="secondary" label="Cancel" onPress={cancelExport} />}>
+        <EmptyState
+          icon="folder-zip-outline"
+          title="Packing your paddles"
+          message="A long history can take a few minutes."
+        />
         <TransferProgress
           label="Exporting"
           completedCount={state.exportedCount + state.omittedSessions.length}

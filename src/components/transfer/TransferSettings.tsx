@@ -12,7 +12,7 @@ export function TransferSettings(): ReactNode {
         <ListItem
           icon="tray-arrow-down"
           title="Import GPX"
-          subtitle="Bring paddles from other apps"
+          subtitle="From other apps"
           onPress={() => router.navigate('/import')}
         />
         <ListItem

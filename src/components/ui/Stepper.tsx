@@ -39,9 +39,13 @@ export function Stepper({
 
   useEffect(() => {
     if (repeatedValue === value) return;
-    const timer = setTimeout(() => onChange(repeatedValue), REPEAT_INTERVAL_MS);
+    const timer = setTimeout(() => {
+      // At a limit the held button becomes disabled, and may report no release.
+      if (repeatedValue === min || repeatedValue === max) setHeldDelta(0);
+      onChange(repeatedValue);
+    }, REPEAT_INTERVAL_MS);
     return () => clearTimeout(timer);
-  }, [repeatedValue, value, onChange]);
+  }, [repeatedValue, value, min, max, onChange]);
 
   const renderButton = (delta: number): ReactNode => {
     const isAtLimit = addDelta(delta) === value;
@@ -51,8 +55,6 @@ export function Stepper({
         aria-valuetext={`${value} ${unit}`}
         disabled={isAtLimit}
         onPress={() => onChange(addDelta(delta))}
-        // A button that reaches its limit is disabled while held, and reports no release.
-        onPressIn={() => setHeldDelta(0)}
         onLongPress={() => setHeldDelta(delta)}
         onPressOut={() => setHeldDelta(0)}
         style={[styles.button, { backgroundColor }, isAtLimit && styles.disabled]}
@@ -66,7 +68,7 @@ export function Stepper({
     <View style={styles.stepper}>
       {renderButton(-step)}
       <View style={styles.value}>
-        <QuantityText value={String(value)} unit={unit} fontSize={28} />
+        <QuantityText value={String(value)} unit={unit} fontSize={26} />
       </View>
       {renderButton(step)}
     </View>
@@ -83,5 +85,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   disabled: { opacity: 0.4 },
-  value: { minWidth: 76, alignItems: 'center' },
+  value: { minWidth: 78, alignItems: 'center' },
 });

@@ -34,7 +34,7 @@ const STATUS_ITEMS: Record<WatchStatus, ListItemProps> = {
     icon: 'watch',
     tone: 'success',
     title: 'Watch connected',
-    subtitle: 'Saved paddles arrive by themselves',
+    subtitle: 'Paddles sync automatically',
   },
 };
 

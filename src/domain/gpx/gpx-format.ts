@@ -1,24 +1,20 @@
-import { GpxError, type ForeignFormat, type GpxFault } from './gpx-error';
+import { GpxError, type ForeignFormat } from './gpx-error';
 import { getLocalName, XmlReader } from './xml-reader';
 
 const SIGNATURE_LENGTH = 1024;
 
-/** What other apps export beside GPX, as it starts after UTF-8 decoding. */
-const FOREIGN_SIGNATURES: readonly { format: ForeignFormat; pattern: RegExp }[] = [
+/** How the files that people mistake for GPX start, after UTF-8 decoding. */
+const BINARY_SIGNATURES: readonly { format: ForeignFormat; pattern: RegExp }[] = [
   { format: 'zip', pattern: /^PK\x03\x04/ },
   { format: 'gzip', pattern: /^\x1F\uFFFD/ },
   { format: 'fit', pattern: /^[\s\S]{4,8}\.FIT/ },
-  { format: 'tcx', pattern: /<(\w+:)?TrainingCenterDatabase\b/ },
-  { format: 'kml', pattern: /<(\w+:)?kml\b/ },
   { format: 'utf16', pattern: /<\0g\0p\0x\0/ },
 ];
 
-function identifyOtherContent(text: string): GpxFault {
-  if (text.trim() === '') return { code: 'empty' };
-  const signature = text.slice(0, SIGNATURE_LENGTH);
-  const format = FOREIGN_SIGNATURES.find(({ pattern }) => pattern.test(signature))?.format;
-  return format ? { code: 'foreignFormat', format } : { code: 'notGpx' };
-}
+const FORMATS_BY_ROOT_NAME = new Map<string, ForeignFormat>([
+  ['trainingcenterdatabase', 'tcx'],
+  ['kml', 'kml'],
+]);
 
 function hasEndTag(text: string, tagName: string): boolean {
   const tagStart = `</${tagName}`;
@@ -29,10 +25,17 @@ function hasEndTag(text: string, tagName: string): boolean {
 
 /** @throws GpxError unless the root element of `text` is `gpx` and is closed. */
 export function assertCompleteGpx(text: string): void {
+  const signature = text.slice(0, SIGNATURE_LENGTH);
+  const binaryFormat = BINARY_SIGNATURES.find(({ pattern }) => pattern.test(signature))?.format;
+  if (binaryFormat) throw new GpxError({ code: 'foreignFormat', format: binaryFormat });
+
   const rootTagName = new XmlReader(text).findNextTag();
-  if (rootTagName === null || getLocalName(rootTagName) !== 'gpx') {
-    throw new GpxError(identifyOtherContent(text));
+  if (rootTagName === null) throw new GpxError({ code: text.trim() === '' ? 'empty' : 'notGpx' });
+  if (getLocalName(rootTagName) !== 'gpx') {
+    const format = FORMATS_BY_ROOT_NAME.get(getLocalName(rootTagName));
+    throw new GpxError(format ? { code: 'foreignFormat', format } : { code: 'notGpx' });
   }
+
   if (hasEndTag(text, rootTagName)) return;
   const isRootSelfClosing = /^<[^>]*\/>/.test(text.slice(text.indexOf(`<${rootTagName}`)));
   throw new GpxError({ code: isRootSelfClosing ? 'noTrack' : 'truncated' });

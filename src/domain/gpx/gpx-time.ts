@@ -17,7 +17,8 @@ export function parseGpxTime(timeText: string): number {
   const match = TIME_PATTERN.exec(timeText);
   if (!match) return NaN;
   const [, year, month, day, hour, minute, second = '0', fraction, offsetText] = match;
-  if (+month > 12 || +day > 31 || +hour > 24 || +minute > 59 || +second > 60) return NaN;
+  const isValidDate = +month >= 1 && +month <= 12 && +day >= 1 && +day <= 31;
+  if (!isValidDate || +hour > 24 || +minute > 59 || +second > 60) return NaN;
   const fractionMs = fraction ? Math.round(Number(`0.${fraction}`) * 1000) : 0;
   const offsetMs = offsetText ? parseOffsetMin(offsetText) * 60_000 : 0;
   return Date.UTC(+year, +month - 1, +day, +hour, +minute, +second) + fractionMs - offsetMs;

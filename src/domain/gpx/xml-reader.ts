@@ -8,6 +8,9 @@ export type XmlElement = TNode;
 /** Matches a comment, a CDATA section, or a start tag whose name it captures. */
 const MARKUP_PATTERN = /<([A-Za-z_][^\s/>]*)|<!--[\s\S]*?(?:-->|$)|<!\[CDATA\[[\s\S]*?(?:\]\]>|$)/g;
 
+/** Appended to the document, because txml loops forever when either of these end tags is missing. */
+const END_SENTINEL = ' </script></style>';
+
 /** Returns `tagName` in lower case without its namespace prefix: `hr` for `ns3:HR`. */
 export function getLocalName(tagName: string): string {
   return tagName.slice(tagName.indexOf(':') + 1).toLowerCase();
@@ -31,25 +34,34 @@ export function listElementTexts(elements: readonly XmlElement[], localName: str
  * size of the file, and could not be built in steps.
  */
 export class XmlReader {
-  /** The index in `text` of the first unread character. */
+  /** The index in the document of the first unread character. */
   offset = 0;
-  private tagOffset = 0;
+  private markupOffset = 0;
+  private readonly text: string;
   /** Decoding runs a regular expression on every value, and most files have no entity. */
   private readonly hasEntities: boolean;
 
-  constructor(private readonly text: string) {
-    this.hasEntities = text.includes('&');
+  constructor(documentText: string) {
+    this.text = documentText + END_SENTINEL;
+    this.hasEntities = documentText.includes('&');
   }
 
-  /** Advances to the next start tag at any depth. Returns its name, or null at the end. */
+  /**
+   * Advances to the next start tag at any depth. Returns its name, or null at the end.
+   * @throws GpxError when a comment or CDATA section is not closed.
+   */
   findNextTag(): string | null {
     MARKUP_PATTERN.lastIndex = this.offset;
-    let match = MARKUP_PATTERN.exec(this.text);
-    while (match && !match[1]) match = MARKUP_PATTERN.exec(this.text);
-    if (!match) return null;
-    this.tagOffset = match.index;
-    this.offset = MARKUP_PATTERN.lastIndex;
-    return match[1];
+    for (
+      let match = MARKUP_PATTERN.exec(this.text);
+      match;
+      match = MARKUP_PATTERN.exec(this.text)
+    ) {
+      this.markupOffset = match.index;
+      this.advanceTo(MARKUP_PATTERN.lastIndex);
+      if (match[1]) return match[1];
+    }
+    return null;
   }
 
   /**
@@ -59,7 +71,7 @@ export class XmlReader {
   readElement({ keepWhitespace = true } = {}): XmlElement {
     try {
       const element = parse(this.text, {
-        pos: this.tagOffset,
+        pos: this.markupOffset,
         parseNode: true,
         setPos: true,
         decodeEntities: this.hasEntities,
@@ -67,12 +79,23 @@ export class XmlReader {
         // The default is HTML's list, which has `link` and `hr`.
         selfClosingTags: [],
       });
-      if (element.pos <= this.tagOffset) throw new SyntaxError('Unterminated tag or attribute');
-      this.offset = element.pos;
+      this.advanceTo(element.pos);
       return element;
     } catch (cause) {
-      const lineNumber = this.text.slice(0, this.tagOffset).split('\n').length;
-      throw new GpxError({ code: 'malformed', lineNumber }, { cause });
+      throw this.createSyntaxError({ cause });
     }
+  }
+
+  /** Markup that is never closed ends at offset -1 or in the sentinel. */
+  private advanceTo(endOffset: number): void {
+    const documentLength = this.text.length - END_SENTINEL.length;
+    if (endOffset <= this.markupOffset || endOffset > documentLength)
+      throw this.createSyntaxError();
+    this.offset = endOffset;
+  }
+
+  private createSyntaxError(options?: ErrorOptions): GpxError {
+    const lineNumber = this.text.slice(0, this.markupOffset).split('\n').length;
+    return new GpxError({ code: 'malformed', lineNumber }, options);
   }
 }
