@@ -36,6 +36,9 @@ export interface FakeWeatherSource extends WeatherSource {
   forecastRequests: Coordinate[];
 }
 
+const JUNE_SOLSTICE = Date.UTC(2026, 5, 21);
+const DECEMBER_SOLSTICE = Date.UTC(2026, 11, 21);
+
 type Row = [windKmh: number, gustKmh: number, dirDeg: number, tempC: number, WeatherCondition];
 
 /** One row for each hour, from 00:00 and again from 12:00 UTC. */
@@ -110,13 +113,10 @@ export function createFakeWeatherSource({
     async fetchSunTimes(coordinate, time, utcOffsetMin): Promise<SunTimes> {
       const mode = modes.getState().sun;
       await simulateRequest(mode);
-      const sunTimes = computeSunTimes(coordinate, time, utcOffsetMin);
-      const twilightOnly = { ...sunTimes, sunrise: null, sunset: null };
-      if (mode === 'polarNight') return { ...twilightOnly, polarPeriod: 'night' };
-      if (mode === 'polarDay') {
-        return { ...twilightOnly, civilBegin: null, civilEnd: null, polarPeriod: 'day' };
-      }
-      return sunTimes;
+      const arctic = { lat: 70, lon: coordinate.lon };
+      if (mode === 'polarDay') return computeSunTimes(arctic, JUNE_SOLSTICE, utcOffsetMin);
+      if (mode === 'polarNight') return computeSunTimes(arctic, DECEMBER_SOLSTICE, utcOffsetMin);
+      return computeSunTimes(coordinate, time, utcOffsetMin);
     },
   };
 }

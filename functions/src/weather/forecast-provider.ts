@@ -9,7 +9,10 @@ import type { ProviderConfig } from './provider-config';
 
 const PROVIDER_TIMEOUT_MS = 8000;
 
-function buildForecastUrl({ baseUrl, apiKey }: ProviderConfig, { lat, lon }: Coordinate): string {
+export function buildForecastUrl(
+  { baseUrl, apiKey }: ProviderConfig,
+  { lat, lon }: Coordinate,
+): string {
   const query = new URLSearchParams({
     latitude: String(lat),
     longitude: String(lon),

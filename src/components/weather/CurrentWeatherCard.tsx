@@ -31,41 +31,39 @@ export function CurrentWeatherCard({ report }: { report: WeatherReport }): React
   const settings = useSettings();
   const { isNarrow } = useCompactLayout();
   const { current } = report;
+  const conditions = (
+    <View style={[styles.row, styles.conditions]}>
+      <ConditionIcon condition={current.condition} isDaytime={isSunUp(report, report.fetchedAt)} />
+      <AppText color="textSecondary" style={styles.fill}>
+        {describeConditions(current, settings.temperatureUnit)}
+      </AppText>
+    </View>
+  );
+
   return (
-    <Surface accessible aria-label={describeReading(current, settings)} style={styles.card}>
-      <View style={styles.values}>
-        <AppText variant="label" color="textSecondary">
-          {formatHeading(current)}
-        </AppText>
-        <QuantityText
-          {...formatWindSpeed(current.windMps, settings.windUnit)}
-          fontSize={isNarrow ? 60 : 76}
-          maxFontScale={1}
-        />
-        <AppText variant="bodyStrong">{describeGusts(current, settings.windUnit)}</AppText>
-        <View style={styles.conditions}>
-          <ConditionIcon
-            condition={current.condition}
-            isDaytime={isSunUp(report, report.fetchedAt)}
-          />
-          <AppText color="textSecondary" style={styles.conditionsText}>
-            {describeConditions(current, settings.temperatureUnit)}
+    <Surface accessible aria-label={describeReading(current, settings)}>
+      <View style={styles.row}>
+        <View style={styles.fill}>
+          <AppText variant="label" color="textSecondary">
+            {formatHeading(current)}
           </AppText>
+          <QuantityText
+            {...formatWindSpeed(current.windMps, settings.windUnit)}
+            fontSize={isNarrow ? 60 : 76}
+            maxFontScale={1}
+          />
+          <AppText variant="bodyStrong">{describeGusts(current, settings.windUnit)}</AppText>
+          {!isNarrow && conditions}
         </View>
+        <WindDial wind={current} size={isNarrow ? 112 : 136} />
       </View>
-      <WindDial wind={current} size={isNarrow ? 112 : 144} />
+      {isNarrow && conditions}
     </Surface>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  values: { flex: 1 },
-  conditions: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    marginTop: spacing.sm,
-  },
-  conditionsText: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1 },
+  conditions: { gap: spacing.sm, marginTop: spacing.sm },
 });

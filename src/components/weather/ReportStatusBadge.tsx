@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
 
 import { Badge } from '@/components/ui/Badge';
 import type { IconName } from '@/components/ui/Icon';
 import { isFresh } from '@/domain/weather/report-cache';
 import { formatReportTime } from '@/domain/weather/weather-labels';
 import type { WeatherReport } from '@/domain/weather/weather-report';
-import { useRuntime } from '@/hooks/use-runtime';
 import type { WeatherProblem } from '@/hooks/use-weather';
 
 type TemporaryProblem = Exclude<WeatherProblem, 'notConfigured'>;
@@ -24,13 +22,12 @@ interface ReportStatusBadgeProps {
 }
 
 export function ReportStatusBadge({ report, problem, now }: ReportStatusBadgeProps): ReactNode {
-  const isFetching = useStore(useRuntime().weather.state, (state) => state.isFetching);
   const time = formatReportTime(report.fetchedAt, now);
   if (problem) {
     const { label, icon } = PROBLEM_BADGES[problem];
     return <Badge tone="warning" icon={icon} label={`${label} · as of ${time}`} />;
   }
-  if (isFetching || !isFresh(report, now)) {
+  if (!isFresh(report, now)) {
     return <Badge icon="refresh" label={`Updating · as of ${time}`} />;
   }
   return <Badge icon="clock-outline" label={`Updated ${time}`} />;

@@ -32,10 +32,10 @@ export function ReportWarnings({ report, position, now }: ReportWarningsProps): 
     <ListGroup>
       {distance !== null && (
         <ListItem
-          icon="map-marker-distance"
+          icon="map-marker-alert-outline"
           tone="warning"
           title={`Report from ${distance} ${distanceUnit} away`}
-          subtitle="The weather here may be different."
+          subtitle="The weather here may differ."
         />
       )}
       {isOld && (
@@ -43,7 +43,7 @@ export function ReportWarnings({ report, position, now }: ReportWarningsProps): 
           icon="clock-alert-outline"
           tone="warning"
           title={`Report from ${formatReportAge(report.fetchedAt, now)} ago`}
-          subtitle="The wind may have changed since."
+          subtitle="The wind may have changed."
         />
       )}
     </ListGroup>

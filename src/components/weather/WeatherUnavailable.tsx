@@ -11,7 +11,7 @@ const EXPLANATIONS: Record<WeatherProblem, ComponentProps<typeof EmptyState>> = 
     icon: 'cloud-off-outline',
     tone: 'warning',
     title: 'You’re offline',
-    message: 'The forecast loads as soon as you have a connection, and then stays on this phone.',
+    message: 'The forecast will load as soon as you have a connection.',
   },
   failed: {
     icon: 'cloud-alert-outline',
@@ -23,7 +23,7 @@ const EXPLANATIONS: Record<WeatherProblem, ComponentProps<typeof EmptyState>> = 
     icon: 'crosshairs-question',
     tone: 'warning',
     title: 'No position yet',
-    message: 'Your phone can’t tell where you are. Move outside or near a window, then try again.',
+    message: 'Your phone can’t tell where you are. Try again outside or by a window.',
   },
   notConfigured: {
     icon: 'weather-windy',

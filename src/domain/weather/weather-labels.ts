@@ -2,7 +2,12 @@ import dayjs from 'dayjs';
 
 import { getCompassPoint } from '../compass';
 import { formatCount, joinQuantity } from '../units';
-import type { WeatherCondition, WeatherReading, WindReading } from './weather-report';
+import {
+  HOUR_MS,
+  type WeatherCondition,
+  type WeatherReading,
+  type WindReading,
+} from './weather-report';
 import {
   formatTemperature,
   formatWindSpeed,
@@ -36,13 +41,12 @@ export function formatReportTime(fetchedAt: number, now: number): string {
   return date.format(date.isSame(now, 'year') ? 'D MMM, HH:mm' : 'D MMM YYYY, HH:mm');
 }
 
-/** Returns `45 minutes`, `3 hours` or `2 days`, rounded down. */
+/** Returns `45 minutes`, `3 hours` or `2 days`. */
 export function formatReportAge(fetchedAt: number, now: number): string {
-  const getAge = (unit: 'day' | 'hour' | 'minute'): number =>
-    Math.max(0, dayjs(now).diff(fetchedAt, unit));
-  if (getAge('day') >= 2) return formatCount(getAge('day'), 'day');
-  if (getAge('hour') >= 2) return formatCount(getAge('hour'), 'hour');
-  return formatCount(getAge('minute'), 'minute');
+  const ageHours = Math.abs(now - fetchedAt) / HOUR_MS;
+  if (ageHours >= 48) return formatCount(Math.round(ageHours / 24), 'day');
+  if (ageHours >= 2) return formatCount(Math.round(ageHours), 'hour');
+  return formatCount(Math.round(ageHours * 60), 'minute');
 }
 
 /** Returns `14 km/h from the southwest`. */

@@ -29,7 +29,8 @@ export const TEMPERATURE_UNIT_LABELS: Record<TemperatureUnit, string> = {
 export function formatWindSpeed(speedMps: number | null, windUnit: WindUnit): Quantity {
   const unit = WIND_UNIT_LABELS[windUnit];
   if (speedMps === null) return { value: MISSING_VALUE, unit };
-  return { value: (speedMps / WIND_UNIT_MPS[windUnit]).toFixed(windUnit === 'mps' ? 1 : 0), unit };
+  const value = (speedMps / WIND_UNIT_MPS[windUnit]).toFixed(windUnit === 'mps' ? 1 : 0);
+  return { value, unit: windUnit === 'knots' && value === '1' ? 'knot' : unit };
 }
 
 export function formatTemperature(tempC: number, temperatureUnit: TemperatureUnit): Quantity {

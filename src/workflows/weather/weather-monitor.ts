@@ -36,7 +36,6 @@ export interface WeatherState {
   /** The phone's position, rounded to about 1 km. Null while it is unknown. */
   position: Coordinate | null;
   hasPositionFailed: boolean;
-  isFetching: boolean;
   /** The outcome of the last request. Null after a success. */
   requestFailure: 'failed' | 'notConfigured' | null;
 }
@@ -66,7 +65,6 @@ export class WeatherMonitor implements BackgroundWorkflow, WindLookup {
     reports: [],
     position: null,
     hasPositionFailed: false,
-    isFetching: false,
     requestFailure: null,
   }));
   private readonly services: Services;
@@ -180,17 +178,16 @@ export class WeatherMonitor implements BackgroundWorkflow, WindLookup {
   private async requestReport(source: WeatherSource, position: Coordinate): Promise<void> {
     const now = this.services.clock.getTime();
     this.lastRequest = { time: now, position };
-    this.state.setState({ isFetching: true });
     try {
       const report = await fetchReport(source, position, now);
       const reports = addReport(this.state.getState().reports, report);
-      this.state.setState({ reports, isFetching: false, requestFailure: null });
+      this.state.setState({ reports, requestFailure: null });
       // When storage is full, the report stays usable in memory.
       await this.storedReports.writeValue(reports).catch(() => undefined);
     } catch (error) {
       const requestFailure =
         error instanceof WeatherNotConfiguredError ? 'notConfigured' : 'failed';
-      this.state.setState({ isFetching: false, requestFailure });
+      this.state.setState({ requestFailure });
     }
   }
 }
