@@ -16,7 +16,7 @@ import { spacing } from '@/themes/tokens';
 import { MapCanvas, ROUTE_STROKE } from './MapCanvas';
 import { MapFlags } from './MapFlags';
 import { PositionMarker, StartMarker } from './MapMarkers';
-import { MapOrnaments } from './MapOrnaments';
+import { listOrnamentBoxes, MapOrnaments } from './MapOrnaments';
 
 const ESTIMATED_SIZE = { width: 340, height: 220 };
 const ROUTE_WIDTH_PX = 4.5;
@@ -40,6 +40,14 @@ function LiveMapLayers({ recording, position, size }: LiveMapLayersProps): React
   const viewport = fitViewport(bounds, size);
   const originPx = convertToPixels({ x: 0, y: 0 }, viewport);
   const startVertex = route.getStartVertex();
+  const startPx = startVertex && convertToPixels(startVertex, viewport);
+  const positionPx = convertToPixels(route.projectCoordinate(position), viewport);
+  // Labels ignore the growing route, which would make them change sides from one fix to the next.
+  const obstacles = {
+    reservedBoxes: listOrnamentBoxes(size),
+    markers: startPx ? [startPx, positionPx] : [positionPx],
+    lines: [],
+  };
 
   return (
     <>
@@ -52,14 +60,14 @@ function LiveMapLayers({ recording, position, size }: LiveMapLayersProps): React
           strokeWidth={ROUTE_WIDTH_PX * viewport.metersPerPixel}
           {...ROUTE_STROKE}
         />
-        {startVertex && <StartMarker {...convertToPixels(startVertex, viewport)} />}
+        {startPx && <StartMarker {...startPx} />}
         <PositionMarker
-          {...convertToPixels(route.projectCoordinate(position), viewport)}
+          {...positionPx}
           courseDeg={recording.state === 'paused' ? null : computeCourseDeg(recording.points)}
         />
       </MapCanvas>
       <MapOrnaments metersPerPixel={viewport.metersPerPixel} />
-      <MapFlags flags={flags} origin={origin} viewport={viewport} />
+      <MapFlags flags={flags} origin={origin} viewport={viewport} obstacles={obstacles} />
     </>
   );
 }

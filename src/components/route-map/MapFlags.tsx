@@ -1,18 +1,21 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { createDotStyle } from '@/components/charts/dot-style';
 import { AppText } from '@/components/ui/AppText';
 import { createProjection, type Coordinate } from '@/domain/geo';
-import { layoutFlagLabels, type PositionedFlagPin } from '@/domain/map/flag-layout';
+import {
+  layoutFlagLabels,
+  type LabelObstacles,
+  type PositionedFlagPin,
+} from '@/domain/map/flag-layout';
 import { convertToPixels, type Viewport } from '@/domain/map/viewport';
 import type { Flag } from '@/domain/session/session';
 import { formatFlagLabel } from '@/domain/session/session-labels';
+import { applyOpacity } from '@/themes/theme';
 import { useTheme } from '@/themes/theme-context';
 import { radii, spacing } from '@/themes/tokens';
 
-import { listOrnamentBoxes } from './MapOrnaments';
-
-const DOT_SIZE = 10;
 const POLE_WIDTH = 1.5;
 
 interface MapFlagsProps {
@@ -20,14 +23,28 @@ interface MapFlagsProps {
   /** The origin of the viewport's projection. */
   origin: Coordinate;
   viewport: Viewport;
+  obstacles: LabelObstacles;
+  highlightedFlagId?: string | null;
 }
 
-function FlagMarker({ pin: { anchor, label, labelBox } }: { pin: PositionedFlagPin }): ReactNode {
+interface FlagMarkerProps {
+  pin: PositionedFlagPin;
+  isHighlighted: boolean;
+}
+
+function FlagMarker({
+  pin: { anchor, label, labelBox },
+  isHighlighted,
+}: FlagMarkerProps): ReactNode {
   const { colors } = useTheme();
-  const fill = { backgroundColor: colors.textPrimary };
-  const dotPosition = { left: anchor.x - DOT_SIZE / 2, top: anchor.y - DOT_SIZE / 2 };
+  const fill = { backgroundColor: isHighlighted ? colors.accent : colors.textPrimary };
+  const halo = { backgroundColor: applyOpacity(colors.accent, 0.3), borderColor: colors.accent };
+  const position = { transform: [{ translateX: anchor.x }, { translateY: anchor.y }] };
   const dot = (
-    <View style={[styles.dot, fill, dotPosition, { borderColor: colors.mapBackground }]} />
+    <>
+      {isHighlighted && <View testID="flag-highlight" style={[styles.halo, halo, position]} />}
+      <View style={[styles.dot, fill, position, { borderColor: colors.mapBackground }]} />
+    </>
   );
   if (!labelBox) return dot;
 
@@ -57,17 +74,28 @@ function FlagMarker({ pin: { anchor, label, labelBox } }: { pin: PositionedFlagP
   );
 }
 
-export function MapFlags({ flags, origin, viewport }: MapFlagsProps): ReactNode {
+export function MapFlags({
+  flags,
+  origin,
+  viewport,
+  obstacles,
+  highlightedFlagId,
+}: MapFlagsProps): ReactNode {
   const projectCoordinate = createProjection(origin);
   const pins = flags.map((flag, index) => ({
     id: flag.id,
     label: formatFlagLabel(flag, index),
     anchor: convertToPixels(projectCoordinate(flag), viewport),
   }));
+  // The highlighted flag is laid out first, so that it has a label even in a cluster.
+  const orderedPins = [
+    ...pins.filter(({ id }) => id === highlightedFlagId),
+    ...pins.filter(({ id }) => id !== highlightedFlagId),
+  ];
   return (
     <View style={[StyleSheet.absoluteFill, styles.layer]}>
-      {layoutFlagLabels(pins, viewport, listOrnamentBoxes(viewport)).map((pin) => (
-        <FlagMarker key={pin.id} pin={pin} />
+      {layoutFlagLabels(orderedPins, viewport, obstacles).map((pin) => (
+        <FlagMarker key={pin.id} pin={pin} isHighlighted={pin.id === highlightedFlagId} />
       ))}
     </View>
   );
@@ -75,13 +103,8 @@ export function MapFlags({ flags, origin, viewport }: MapFlagsProps): ReactNode 
 
 const styles = StyleSheet.create({
   layer: { pointerEvents: 'none' },
-  dot: {
-    position: 'absolute',
-    width: DOT_SIZE,
-    height: DOT_SIZE,
-    borderRadius: radii.pill,
-    borderWidth: 1,
-  },
+  dot: { ...createDotStyle(10), position: 'absolute', borderWidth: 1 },
+  halo: { ...createDotStyle(30), position: 'absolute', borderWidth: 1.5 },
   pole: { position: 'absolute', width: POLE_WIDTH },
   label: {
     position: 'absolute',

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import Animated, { type AnimatedStyle } from 'react-native-reanimated';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
-import type { Rectangle } from '@/domain/map/flag-layout';
 import { computeScaleBar } from '@/domain/map/scale-bar';
-import type { Size } from '@/domain/map/viewport';
+import type { Rectangle, Size } from '@/domain/map/viewport';
 import { useSettings } from '@/hooks/use-settings';
 import { useTheme } from '@/themes/theme-context';
 import { spacing } from '@/themes/tokens';
@@ -18,8 +18,14 @@ export function listOrnamentBoxes({ width, height }: Size): Rectangle[] {
   ];
 }
 
+interface MapOrnamentsProps {
+  metersPerPixel: number;
+  /** Sets the bar's width during a zoom gesture. */
+  barStyle?: AnimatedStyle<ViewStyle>;
+}
+
 /** The north marker and the scale bar. */
-export function MapOrnaments({ metersPerPixel }: { metersPerPixel: number }): ReactNode {
+export function MapOrnaments({ metersPerPixel, barStyle }: MapOrnamentsProps): ReactNode {
   const { colors } = useTheme();
   const { lengthPx, label } = computeScaleBar(metersPerPixel, useSettings().distanceUnit);
   return (
@@ -30,8 +36,10 @@ export function MapOrnaments({ metersPerPixel }: { metersPerPixel: number }): Re
           N
         </AppText>
       </View>
-      <View style={styles.scale}>
-        <View style={[styles.bar, { width: lengthPx, borderColor: colors.textSecondary }]} />
+      <View testID="scale-bar" style={styles.scale}>
+        <Animated.View
+          style={[styles.bar, { width: lengthPx, borderColor: colors.textSecondary }, barStyle]}
+        />
         <AppText variant="small" color="textSecondary" maxFontSizeMultiplier={1}>
           {label}
         </AppText>

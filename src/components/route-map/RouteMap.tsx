@@ -1,68 +1,52 @@
 import { useMemo, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { Path } from 'react-native-svg';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { createProjection } from '@/domain/geo';
-import { buildBandPaths, type RouteGeometry } from '@/domain/map/route-geometry';
-import { convertToPixels, extendBounds, fitViewport } from '@/domain/map/viewport';
-import type { Flag } from '@/domain/session/session';
-import { formatCount } from '@/domain/units';
+import { MapWindArrow } from '@/components/wind/MapWindArrow';
+import { computeMapBounds } from '@/domain/map/route-geometry';
+import { fitViewport } from '@/domain/map/viewport';
 import { useLayoutSize } from '@/hooks/use-layout-size';
 import { useTheme } from '@/themes/theme-context';
+import { spacing } from '@/themes/tokens';
 
-import { MapCanvas, ROUTE_STROKE } from './MapCanvas';
-import { MapFlags } from './MapFlags';
-import { FinishMarker, StartMarker } from './MapMarkers';
+import { computeControlsSize, MapControls } from './MapControls';
 import { MapOrnaments } from './MapOrnaments';
+import { describeMap, RouteLayers, type MapContent } from './RouteLayers';
 
-const ESTIMATED_WIDTH = 340;
-const ROUTE_WIDTH_PX = 5;
+const CONTROLS_SIZE = computeControlsSize(1);
+/** The screen's padding and the card's border. A correct estimate saves drawing the route twice. */
+const ESTIMATED_MARGIN = spacing.lg + 1;
 
 interface RouteMapProps {
-  geometry: RouteGeometry;
-  flags: readonly Flag[];
+  content: MapContent;
   height: number;
+  onExpand: () => void;
 }
 
-/** A saved route in its pace bands, fitted to the view. */
-export function RouteMap({ geometry, flags, height }: RouteMapProps): ReactNode {
-  const { colors, paceBands } = useTheme();
-  const [size, handleLayout] = useLayoutSize({ width: ESTIMATED_WIDTH, height });
-  const viewport = useMemo(() => {
-    const bounds = { ...geometry.bounds };
-    for (const vertex of flags.map(createProjection(geometry.origin))) extendBounds(bounds, vertex);
-    return fitViewport(bounds, size);
-  }, [geometry, flags, size]);
-  const bandPaths = useMemo(() => buildBandPaths(geometry, viewport), [geometry, viewport]);
-  const { vertices } = geometry;
+/** A saved route, fitted to the view. */
+export function RouteMap({ content, height, onExpand }: RouteMapProps): ReactNode {
+  const { colors } = useTheme();
+  const estimatedWidth = useWindowDimensions().width - 2 * ESTIMATED_MARGIN;
+  const [size, handleLayout] = useLayoutSize({ width: estimatedWidth, height });
+  const { route, flags, wind } = content;
+  const viewport = useMemo(
+    () => fitViewport(computeMapBounds(route, flags), size),
+    [route, flags, size],
+  );
 
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={`Map of the route, coloured by pace, with ${formatCount(flags.length, 'flag')}`}
-      onLayout={handleLayout}
-      style={{ height, backgroundColor: colors.mapBackground }}
-    >
-      <MapCanvas viewport={viewport}>
-        {bandPaths.map(
-          (path, bandIndex) =>
-            path !== '' && (
-              <Path
-                key={bandIndex}
-                testID={`pace-band-${bandIndex}`}
-                d={path}
-                stroke={paceBands[bandIndex]}
-                strokeWidth={ROUTE_WIDTH_PX}
-                {...ROUTE_STROKE}
-              />
-            ),
-        )}
-        <FinishMarker {...convertToPixels(vertices[vertices.length - 1], viewport)} />
-        <StartMarker {...convertToPixels(vertices[0], viewport)} />
-      </MapCanvas>
-      <MapOrnaments metersPerPixel={viewport.metersPerPixel} />
-      <MapFlags flags={flags} origin={geometry.origin} viewport={viewport} />
+    <View onLayout={handleLayout} style={{ height, backgroundColor: colors.mapBackground }}>
+      <Pressable role="img" aria-label={describeMap(content)} onPress={onExpand} style={styles.map}>
+        <RouteLayers content={content} viewport={viewport} controlsSize={CONTROLS_SIZE} />
+        <MapOrnaments metersPerPixel={viewport.metersPerPixel} />
+      </Pressable>
+      {wind && <MapWindArrow wind={wind} />}
+      <MapControls
+        controls={[{ icon: 'arrow-expand', label: 'Open full-screen map', onPress: onExpand }]}
+      />
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  map: { flex: 1 },
+});

@@ -11,12 +11,15 @@ import { useToast } from '@/hooks/use-toast';
 interface DeleteSessionDialogProps {
   session: Session;
   onClose: () => void;
+  /** Called before the session leaves the store. */
+  onConfirm?: () => void;
   onDeleted?: () => void;
 }
 
 export function DeleteSessionDialog({
   session,
   onClose,
+  onConfirm,
   onDeleted,
 }: DeleteSessionDialogProps): ReactNode {
   const { sessionStore } = useRuntime();
@@ -27,6 +30,7 @@ export function DeleteSessionDialog({
 
   const deleteSession = (): void => {
     onClose();
+    onConfirm?.();
     sessionStore
       .deleteSession(session.id)
       .then(onDeleted, () => showToast('Could not delete this paddle. Try again.'));

@@ -1,114 +1,106 @@
-import { useMemo, type ReactNode } from 'react';
+import { Stack } from 'expo-router';
+import { useState, type ReactNode } from 'react';
 
-import { ConflictNotice } from '@/components/account/ConflictNotice';
-import { SessionConnections } from '@/components/connections/SessionConnections';
-import { SessionPersonalBests } from '@/components/progress/SessionPersonalBests';
-import { PaceLegend } from '@/components/route-map/PaceLegend';
-import { RouteMap } from '@/components/route-map/RouteMap';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { ListGroup } from '@/components/ui/ListGroup';
-import { ListItem } from '@/components/ui/ListItem';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { NavigationHeader } from '@/components/ui/NavigationHeader';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
-import { Section } from '@/components/ui/Section';
-import { Surface } from '@/components/ui/Surface';
-import { MapWindArrow } from '@/components/wind/MapWindArrow';
-import { SessionWind } from '@/components/wind/SessionWind';
-import { buildRouteGeometry } from '@/domain/map/route-geometry';
-import type { TrackPoint } from '@/domain/series/series';
 import type { Session } from '@/domain/session/session';
-import {
-  formatFlagLabel,
-  formatSessionStart,
-  formatSessionTitle,
-} from '@/domain/session/session-labels';
-import { computePaceBands } from '@/domain/track/pace-bands';
-import { buildTrackProfile } from '@/domain/track/track-profile';
-import { useSessionSeries } from '@/hooks/use-session-series';
+import { formatSessionStart, formatSessionTitle } from '@/domain/session/session-labels';
+import { useFocusScroll } from '@/hooks/use-focus-scroll';
+import { useSessionAnalysis } from '@/hooks/use-session-analysis';
 import { useSession } from '@/hooks/use-sessions';
 
-import { SessionStats } from './SessionStats';
+import { DeleteSessionDialog } from './DeleteSessionDialog';
+import { SessionContent } from './SessionContent';
+import { SessionEditor } from './SessionEditor';
+import { SharePreview } from './SharePreview';
+import { UnavailableSession } from './UnavailableSession';
 
-function RouteCard({
-  session,
-  points,
-}: {
-  session: Session;
-  points: readonly TrackPoint[];
-}): ReactNode {
-  const { bands, geometry } = useMemo(() => {
-    const profile = buildTrackProfile(points);
-    const paceBands = computePaceBands(profile);
-    return { bands: paceBands, geometry: buildRouteGeometry(points, profile, paceBands) };
-  }, [points]);
-  return (
-    <Surface isPadded={false}>
-      <RouteMap geometry={geometry} flags={session.flags} height={300} />
-      {session.wind && <MapWindArrow wind={session.wind} />}
-      <PaceLegend bands={bands} />
-    </Surface>
-  );
-}
+/** From iOS 26, a swipe anywhere goes back by default, which would take over a drag on a chart. */
+const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
 
-function SessionContent({ session }: { session: Session }): ReactNode {
-  const result = useSessionSeries(session);
-  const points = result.status === 'ready' ? result.series.points : [];
-  return (
-    <>
-      <ConflictNotice session={session} />
-      {points.length > 0 && <RouteCard session={session} points={points} />}
-      <SessionStats session={session} />
-      <SessionPersonalBests session={session} />
-      {session.wind && <SessionWind wind={session.wind} points={points} />}
-      {session.flags.length > 0 && (
-        <Section title="Flags">
-          <ListGroup>
-            {session.flags.map((flag, index) => (
-              <ListItem
-                key={flag.id}
-                icon="flag-variant"
-                tone="textPrimary"
-                title={formatFlagLabel(flag, index)}
-              />
-            ))}
-          </ListGroup>
-        </Section>
-      )}
-      <SessionConnections session={session} />
-    </>
-  );
-}
-
-export function SessionScreen({
-  sessionId,
-  footer,
-}: {
+interface SessionScreenProps {
   sessionId: string;
   footer?: ReactNode;
-}): ReactNode {
-  const session = useSession(sessionId);
-  if (!session) {
-    return (
-      <ScrollScreen header={<NavigationHeader title="Paddle" />}>
-        <EmptyState
-          icon="map-marker-question-outline"
-          title="Paddle not found"
-          message="It may have been deleted."
-        />
-      </ScrollScreen>
-    );
-  }
+  onDeleted: () => void;
+}
+
+interface SessionViewProps extends Omit<SessionScreenProps, 'sessionId'> {
+  session: Session;
+  onConfirmDelete: () => void;
+}
+
+function SessionView({ session, footer, onConfirmDelete, onDeleted }: SessionViewProps): ReactNode {
+  const [result, retryLoad] = useSessionAnalysis(session);
+  const { scrollRef, handleScrollViewLayout, fieldHandlers } = useFocusScroll();
+  const [openModal, setOpenModal] = useState<'share' | 'delete' | null>(null);
+  const closeModal = (): void => setOpenModal(null);
+
+  const shareButton = (
+    <IconButton
+      icon="export-variant"
+      label="Share as an image"
+      disabled={result.status === 'loading'}
+      onPress={() => setOpenModal('share')}
+    />
+  );
   return (
     <ScrollScreen
       header={
         <NavigationHeader
           title={formatSessionTitle(session)}
           subtitle={formatSessionStart(session)}
+          action={shareButton}
         />
       }
       footer={footer}
+      scrollRef={scrollRef}
+      onLayout={handleScrollViewLayout}
     >
-      <SessionContent session={session} />
+      <Stack.Screen options={SCREEN_OPTIONS} />
+      <SessionContent session={session} result={result} onRetry={retryLoad} />
+      <SessionEditor
+        session={session}
+        series={result.analysis?.series}
+        notesScrollHandlers={fieldHandlers}
+      />
+      <Button
+        variant="dangerText"
+        icon="trash-can-outline"
+        label="Delete"
+        onPress={() => setOpenModal('delete')}
+      />
+      {openModal === 'share' && (
+        <SharePreview
+          session={session}
+          route={result.analysis?.route ?? null}
+          onClose={closeModal}
+        />
+      )}
+      {openModal === 'delete' && (
+        <DeleteSessionDialog
+          session={session}
+          onClose={closeModal}
+          onConfirm={onConfirmDelete}
+          onDeleted={onDeleted}
+        />
+      )}
     </ScrollScreen>
+  );
+}
+
+/** Session Detail, and with a `footer`, Summary. */
+export function SessionScreen({ sessionId, ...viewProps }: SessionScreenProps): ReactNode {
+  // A session that is deleted here stays visible while the screen closes.
+  const [deletedSession, setDeletedSession] = useState<Session>();
+  const session = useSession(sessionId) ?? deletedSession;
+  if (!session) return <UnavailableSession sessionId={sessionId} />;
+  return (
+    <SessionView
+      {...viewProps}
+      session={session}
+      onConfirmDelete={() => setDeletedSession(session)}
+    />
   );
 }

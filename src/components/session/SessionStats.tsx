@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Metric } from '@/components/ui/Metric';
 import { Surface } from '@/components/ui/Surface';
 import type { Session } from '@/domain/session/session';
+import { supportsStrokes } from '@/domain/session/strokes';
 import { formatDistance, formatDuration, formatInteger, formatPace } from '@/domain/units';
 import { useCompactLayout } from '@/hooks/use-compact-layout';
 import { useSettings } from '@/hooks/use-settings';
@@ -14,7 +15,8 @@ import { SourceBadge } from './SourceBadge';
 export function SessionStats({ session }: { session: Session }): ReactNode {
   const { distanceUnit, paceUnit } = useSettings();
   const { isNarrow } = useCompactLayout();
-  const { strokeCount, avgHr } = session;
+  const { avgHr } = session;
+  const strokeCount = supportsStrokes(session) ? session.strokeCount : null;
   const stats = [
     { label: 'Moving', value: formatDuration(session.movingSec) },
     { label: 'Elapsed', value: formatDuration(session.elapsedSec) },

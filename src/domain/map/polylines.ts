@@ -2,6 +2,7 @@ import { sum } from 'd3-array';
 import simplify from 'simplify-js';
 
 import type { PlanarPoint } from '../geo';
+import type { Bounds } from './viewport';
 
 export interface Polyline {
   vertices: PlanarPoint[];
@@ -38,6 +39,30 @@ export function simplifyPolylines<Line extends Polyline>(
   }));
   if (countVertices(simplified) <= maxVertexCount) return simplified;
   return simplifyPolylines(simplified, toleranceM * 2, maxVertexCount);
+}
+
+function isEdgeOutside(from: PlanarPoint, to: PlanarPoint, bounds: Bounds): boolean {
+  return (
+    (from.x < bounds.minX && to.x < bounds.minX) ||
+    (from.x > bounds.maxX && to.x > bounds.maxX) ||
+    (from.y < bounds.minY && to.y < bounds.minY) ||
+    (from.y > bounds.maxY && to.y > bounds.maxY)
+  );
+}
+
+/** Returns the parts of `line` that remain without its edges that lie beyond a side of `bounds`. */
+export function clipPolyline<Line extends Polyline>(line: Line, bounds: Bounds): Line[] {
+  const { vertices } = line;
+  const parts: Line[] = [];
+  let startIndex = 0;
+  for (let index = 1; index <= vertices.length; index++) {
+    if (index === vertices.length || isEdgeOutside(vertices[index - 1], vertices[index], bounds)) {
+      if (index - startIndex > 1)
+        parts.push({ ...line, vertices: vertices.slice(startIndex, index) });
+      startIndex = index;
+    }
+  }
+  return parts;
 }
 
 export function formatVertex({ x, y }: PlanarPoint): string {

@@ -4,17 +4,20 @@ import { createProjection, type Coordinate, type PlanarPoint } from '../geo';
 import type { TrackPoint } from '../series/series';
 import { getBandAtDistance, PACE_BAND_COUNT, type PaceBands } from '../track/pace-bands';
 import type { TrackProfile } from '../track/track-profile';
-import { formatPath, simplifyPolylines, type Polyline } from './polylines';
+import { clipPolyline, formatPath, simplifyPolylines, type Polyline } from './polylines';
 import {
+  computeBounds,
+  computeVisibleBounds,
   convertToPixels,
-  EMPTY_BOUNDS,
-  extendBounds,
+  mergeBounds,
   type Bounds,
   type Viewport,
 } from './viewport';
 
 export const MAX_ROUTE_VERTEX_COUNT = 2000;
 const SIMPLIFY_TOLERANCE_PX = 0.4;
+/** More than the route's stroke width, so that no line ends inside the view. */
+const CLIP_MARGIN_PX = 10;
 
 interface BandLine extends Polyline {
   bandIndex: number;
@@ -30,6 +33,14 @@ export interface RouteGeometry {
   bounds: Bounds;
 }
 
+/** A route in the pixels of one viewport. */
+export interface RouteDrawing {
+  /** The visible part, with at most MAX_ROUTE_VERTEX_COUNT vertices. */
+  lines: BandLine[];
+  start: PlanarPoint;
+  finish: PlanarPoint;
+}
+
 /** `points` must not be empty. */
 export function buildRouteGeometry(
   points: readonly TrackPoint[],
@@ -37,9 +48,6 @@ export function buildRouteGeometry(
   bands: PaceBands,
 ): RouteGeometry {
   const vertices = points.map(createProjection(points[0]));
-  const bounds = { ...EMPTY_BOUNDS };
-  for (const vertex of vertices) extendBounds(bounds, vertex);
-
   const lines: BandLine[] = [];
   let line: BandLine | null = null;
   for (let index = 1; index < points.length; index++) {
@@ -55,17 +63,35 @@ export function buildRouteGeometry(
     }
     line.vertices.push(vertices[index]);
   }
-  return { origin: points[0], vertices, lines, bounds };
+  return { origin: points[0], vertices, lines, bounds: computeBounds(vertices) };
 }
 
-/** Returns one SVG path in pixels for each pace band, slowest first. */
-export function buildBandPaths({ lines }: RouteGeometry, viewport: Viewport): string[] {
+/** Returns the bounds of the route and of `flags`, which can lie off the route. */
+export function computeMapBounds(geometry: RouteGeometry, flags: readonly Coordinate[]): Bounds {
+  return mergeBounds(geometry.bounds, computeBounds(flags.map(createProjection(geometry.origin))));
+}
+
+/** Clipping comes first, so that a zoomed map spends its vertices on what is visible. */
+export function buildRouteDrawing(
+  { lines, vertices }: RouteGeometry,
+  viewport: Viewport,
+): RouteDrawing {
+  const visibleBounds = computeVisibleBounds(viewport, CLIP_MARGIN_PX);
+  const clippedLines = lines.flatMap((line) => clipPolyline(line, visibleBounds));
   const toleranceM = SIMPLIFY_TOLERANCE_PX * viewport.metersPerPixel;
-  const pixelLines = simplifyPolylines(lines, toleranceM, MAX_ROUTE_VERTEX_COUNT).map((line) => ({
-    ...line,
-    vertices: line.vertices.map((vertex) => convertToPixels(vertex, viewport)),
-  }));
+  return {
+    lines: simplifyPolylines(clippedLines, toleranceM, MAX_ROUTE_VERTEX_COUNT).map((line) => ({
+      ...line,
+      vertices: line.vertices.map((vertex) => convertToPixels(vertex, viewport)),
+    })),
+    start: convertToPixels(vertices[0], viewport),
+    finish: convertToPixels(vertices[vertices.length - 1], viewport),
+  };
+}
+
+/** Returns one SVG path for each pace band, slowest first. */
+export function formatBandPaths(lines: readonly BandLine[]): string[] {
   return range(PACE_BAND_COUNT).map((bandIndex) =>
-    formatPath(pixelLines.filter((line) => line.bandIndex === bandIndex)),
+    formatPath(lines.filter((line) => line.bandIndex === bandIndex)),
   );
 }

@@ -5,6 +5,9 @@ export interface Size {
   height: number;
 }
 
+/** An area in pixels, with `x` and `y` at its top left corner. */
+export interface Rectangle extends PlanarPoint, Size {}
+
 /** A bounding box in projected metres. */
 export interface Bounds {
   minX: number;
@@ -39,21 +42,53 @@ export function extendBounds(bounds: Bounds, { x, y }: PlanarPoint): void {
   if (y > bounds.maxY) bounds.maxY = y;
 }
 
-function computeFitScale(spanM: number, lengthPx: number): number {
-  return Math.max(spanM, MIN_SPAN_M) / Math.max(lengthPx - 2 * FIT_PADDING_PX, lengthPx / 2);
+export function computeBounds(points: readonly PlanarPoint[]): Bounds {
+  const bounds = { ...EMPTY_BOUNDS };
+  for (const point of points) extendBounds(bounds, point);
+  return bounds;
+}
+
+export function mergeBounds(first: Bounds, second: Bounds): Bounds {
+  return {
+    minX: Math.min(first.minX, second.minX),
+    minY: Math.min(first.minY, second.minY),
+    maxX: Math.max(first.maxX, second.maxX),
+    maxY: Math.max(first.maxY, second.maxY),
+  };
+}
+
+function computeFitScale(spanM: number, lengthPx: number, paddingPx: number): number {
+  return Math.max(spanM, MIN_SPAN_M) / Math.max(lengthPx - 2 * paddingPx, lengthPx / 2);
 }
 
 /** Returns the viewport of `size` that shows all of `bounds`, with one scale on both axes. */
-export function fitViewport({ minX, minY, maxX, maxY }: Bounds, { width, height }: Size): Viewport {
+export function fitViewport(
+  { minX, minY, maxX, maxY }: Bounds,
+  { width, height }: Size,
+  paddingPx = FIT_PADDING_PX,
+): Viewport {
   const isEmpty = minX > maxX;
   return {
     width,
     height,
     center: isEmpty ? { x: 0, y: 0 } : { x: (minX + maxX) / 2, y: (minY + maxY) / 2 },
     metersPerPixel: Math.max(
-      computeFitScale(maxX - minX, width),
-      computeFitScale(maxY - minY, height),
+      computeFitScale(maxX - minX, width, paddingPx),
+      computeFitScale(maxY - minY, height, paddingPx),
     ),
+  };
+}
+
+/** Returns the area that `viewport` shows, with `marginPx` more on every side. */
+export function computeVisibleBounds(viewport: Viewport, marginPx: number): Bounds {
+  const { x, y } = viewport.center;
+  const halfWidthM = (viewport.width / 2 + marginPx) * viewport.metersPerPixel;
+  const halfHeightM = (viewport.height / 2 + marginPx) * viewport.metersPerPixel;
+  return {
+    minX: x - halfWidthM,
+    minY: y - halfHeightM,
+    maxX: x + halfWidthM,
+    maxY: y + halfHeightM,
   };
 }
 

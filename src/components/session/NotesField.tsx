@@ -1,0 +1,49 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { TextField } from '@/components/ui/TextField';
+import { MAX_NOTES_LENGTH } from '@/domain/session/session';
+import { useCompactLayout } from '@/hooks/use-compact-layout';
+import type { FocusScrollHandlers } from '@/hooks/use-focus-scroll';
+import type { NotesDraft } from '@/hooks/use-notes-draft';
+import { spacing } from '@/themes/tokens';
+
+/** The heights that fit between the header and the keyboard. Longer text scrolls inside the field. */
+const MAX_FOCUSED_HEIGHTS = { regular: 190, short: 104 };
+
+interface NotesFieldProps {
+  draft: NotesDraft;
+  scrollHandlers: FocusScrollHandlers;
+}
+
+export function NotesField({ draft, scrollHandlers }: NotesFieldProps): ReactNode {
+  const [isFocused, setIsFocused] = useState(false);
+  const maxHeight = MAX_FOCUSED_HEIGHTS[useCompactLayout().isShort ? 'short' : 'regular'];
+  const handleFocusChange = (hasFocus: boolean): void => {
+    setIsFocused(hasFocus);
+    scrollHandlers.onFocusChange(hasFocus);
+    if (!hasFocus) draft.saveText();
+  };
+  return (
+    <View onLayout={scrollHandlers.onLayout} style={styles.container}>
+      <TextField
+        multiline
+        label="Notes"
+        placeholder="Conditions, company, how it felt"
+        value={draft.text}
+        maxLength={MAX_NOTES_LENGTH}
+        error={
+          draft.hasSaveFailed ? 'Not saved yet. Free up some space, then come back.' : undefined
+        }
+        onChangeText={draft.changeText}
+        onFocus={() => handleFocusChange(true)}
+        onBlur={() => handleFocusChange(false)}
+        style={isFocused && { maxHeight }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { paddingTop: spacing.xs },
+});

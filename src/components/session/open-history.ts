@@ -1,0 +1,5 @@
+import { router } from 'expo-router';
+
+export function openHistory(): void {
+  router.dismissTo('/');
+}
