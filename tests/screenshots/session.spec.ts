@@ -7,8 +7,10 @@ const WATCH_SESSION = {
 };
 const WIND = { windMps: 3.9, windDirDeg: 225, gustMps: 6 };
 
-function findCard(page, title) {
-  return page.getByRole('heading', { name: title, exact: true }).first();
+/** Captures the screen from the top of the card or section whose heading is `title`. */
+async function captureFromHeading(app, name, title) {
+  await app.page.addStyleTag({ content: '[role="heading"] { scroll-margin-top: 18px }' });
+  await app.captureScreen(name, app.page.getByRole('heading', { name: title, exact: true }));
 }
 
 async function openSession(app, sessionId) {
@@ -41,9 +43,9 @@ test('watch session', async ({ app, page }) => {
   await openSampleSession(app, WATCH_SESSION, { wind: WIND });
   await app.captureScreen('session-watch');
   await tapChart(page, 110);
-  await app.captureScreen('session-charts', findCard(page, 'Pace'));
-  await app.captureScreen('session-splits', findCard(page, 'Splits'));
-  await app.captureScreen('session-editor', findCard(page, 'Flags'));
+  await captureFromHeading(app, 'session-charts', 'Pace');
+  await captureFromHeading(app, 'session-splits', 'Splits');
+  await captureFromHeading(app, 'session-editor', 'Flags');
 });
 
 test('full-screen map, flag dialogs and share image', async ({ app, page }) => {
@@ -66,17 +68,17 @@ test('full-screen map, flag dialogs and share image', async ({ app, page }) => {
   await app.captureScreen('session-share');
 });
 
-test('phone session', async ({ app, page }) => {
+test('phone session', async ({ app }) => {
   await openSampleSession(app, { seed: 2, type: 'crew', routeKind: 'river' });
   await app.captureScreen('session-phone');
-  await app.captureScreen('session-phone-charts', findCard(page, 'Pace'));
+  await captureFromHeading(app, 'session-phone-charts', 'Pace');
 });
 
-test('SUP session', async ({ app, page }) => {
+test('SUP session', async ({ app }) => {
   await openSampleSession(app, { seed: 3, type: 'sup', source: 'watch', routeKind: 'coast' });
   await app.applySettings({ distanceUnit: 'mi', paceUnit: 'perMi' });
   await app.captureScreen('session-sup');
-  await app.captureScreen('session-sup-charts', findCard(page, 'Pace'));
+  await captureFromHeading(app, 'session-sup-charts', 'Pace');
 });
 
 test('very short session', async ({ app }) => {
@@ -89,8 +91,8 @@ test('12-hour session', async ({ app, page }) => {
   await app.applySettings({ paceUnit: 'per500m' });
   await app.captureScreen('session-long');
   await tapChart(page, 276);
-  await app.captureScreen('session-long-charts', findCard(page, 'Pace'));
-  await app.captureScreen('session-long-splits', findCard(page, 'Splits'));
+  await captureFromHeading(app, 'session-long-charts', 'Pace');
+  await captureFromHeading(app, 'session-long-splits', 'Splits');
   await app.pressButton('Share as an image');
   await app.captureScreen('session-long-share');
 });

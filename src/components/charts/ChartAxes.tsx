@@ -40,12 +40,16 @@ export function ChartAxes({ chart, durationSec, children }: ChartAxesProps): Rea
         </View>
         <View style={styles.timeAxis} />
       </View>
-      <View style={styles.plot}>
+      <View style={styles.fill}>
         {children}
         <View style={styles.timeAxis}>
-          {[0, 0.5, 1].map((fraction) => (
-            <AxisLabel key={fraction} text={formatDuration(fraction * durationSec)} />
-          ))}
+          <View style={styles.fill}>
+            <AxisLabel text={formatDuration(0)} />
+          </View>
+          <AxisLabel text={formatDuration(durationSec / 2)} />
+          <View style={styles.lastTimeLabel}>
+            <AxisLabel text={formatDuration(durationSec)} />
+          </View>
         </View>
       </View>
     </View>
@@ -61,12 +65,8 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     paddingVertical: AXIS_INSET_PX - textStyles.small.lineHeight / 2,
   },
-  plot: { flex: 1 },
-  timeAxis: {
-    height: 20,
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    justifyContent: 'space-between',
-  },
+  fill: { flex: 1 },
+  timeAxis: { height: 20, flexDirection: 'row', alignItems: 'flex-end' },
+  lastTimeLabel: { flex: 1, alignItems: 'flex-end' },
   label: { fontFamily: fonts.text },
 });

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type AccessibilityActionEvent } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { QuantityText } from '@/components/ui/QuantityText';
 import { formatTimelinePosition, type Timeline } from '@/domain/charts/timeline';
 import { clampValue } from '@/domain/clamp';
 import { joinQuantity } from '@/domain/units';
-import { useCompactLayout } from '@/hooks/use-compact-layout';
 import { useSettings } from '@/hooks/use-settings';
 import { spacing } from '@/themes/tokens';
 
@@ -16,6 +15,8 @@ import { useCursorIndex, type Cursor } from './cursor';
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 /** A screen reader crosses the chart in this many swipes. */
 const ACCESSIBILITY_STEP_COUNT = 20;
+/** The layout depends on the window and not on the text, so the chart stays still during a drag. */
+const MIN_SINGLE_LINE_WINDOW_WIDTH = 390;
 
 interface ChartReadoutProps {
   chart: ChartDefinition;
@@ -26,7 +27,7 @@ interface ChartReadoutProps {
 /** The value, time and distance at the cursor. For a screen reader, it is the cursor's slider. */
 export function ChartReadout({ chart, timeline, cursor }: ChartReadoutProps): ReactNode {
   const { distanceUnit } = useSettings();
-  const { isNarrow } = useCompactLayout();
+  const { width, fontScale } = useWindowDimensions();
   const index = useCursorIndex(cursor);
   const { value, label } =
     index === null
@@ -52,7 +53,7 @@ export function ChartReadout({ chart, timeline, cursor }: ChartReadoutProps): Re
       aria-valuetext={`${joinQuantity(quantity)} ${label}`}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={stepCursor}
-      style={!isNarrow && styles.row}
+      style={width / fontScale >= MIN_SINGLE_LINE_WINDOW_WIDTH && styles.row}
     >
       <QuantityText {...quantity} fontSize={30} color={chart.tone} />
       <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.label}>

@@ -41,9 +41,8 @@ export const SessionCharts = memo(function SessionCharts({
   );
   return (
     <>
-      {charts.pace ? (
-        renderCard(definePaceChart(session, charts.pace, paceUnit))
-      ) : (
+      {charts.pace && renderCard(definePaceChart(session, charts.pace, paceUnit))}
+      {!charts.pace && route && (
         <ListGroup>
           <ListItem
             icon="chart-line"

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { createDotStyle } from '@/components/charts/dot-style';
 import { AppText } from '@/components/ui/AppText';
+import { clampValue } from '@/domain/clamp';
 import { createProjection, type Coordinate } from '@/domain/geo';
 import {
   layoutFlagLabels,
@@ -49,11 +50,13 @@ function FlagMarker({
   if (!labelBox) return dot;
 
   const { x, y, width, height } = labelBox;
-  const labelCenterY = y + height / 2;
+  // The pole ends at the middle of the label's nearer side, so it is vertical or horizontal.
+  const poleEnd = { x: clampValue(anchor.x, x, x + width), y: y + height / 2 };
   const poleFrame = {
-    left: anchor.x - POLE_WIDTH / 2,
-    top: Math.min(anchor.y, labelCenterY),
-    height: Math.abs(anchor.y - labelCenterY),
+    left: Math.min(anchor.x, poleEnd.x) - POLE_WIDTH / 2,
+    top: Math.min(anchor.y, poleEnd.y) - POLE_WIDTH / 2,
+    width: Math.abs(anchor.x - poleEnd.x) + POLE_WIDTH,
+    height: Math.abs(anchor.y - poleEnd.y) + POLE_WIDTH,
   };
   return (
     <>
@@ -103,9 +106,9 @@ export function MapFlags({
 
 const styles = StyleSheet.create({
   layer: { pointerEvents: 'none' },
-  dot: { ...createDotStyle(10), position: 'absolute', borderWidth: 1 },
+  dot: { ...createDotStyle(11), position: 'absolute', borderWidth: 1 },
   halo: { ...createDotStyle(30), position: 'absolute', borderWidth: 1.5 },
-  pole: { position: 'absolute', width: POLE_WIDTH },
+  pole: { position: 'absolute' },
   label: {
     position: 'absolute',
     zIndex: 1,

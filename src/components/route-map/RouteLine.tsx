@@ -8,13 +8,14 @@ import { ROUTE_STROKE } from './MapCanvas';
 import { FinishMarker, StartMarker } from './MapMarkers';
 
 const ROUTE_WIDTH_PX = 4.5;
+const ROUTE_OFFSET_PX = 2;
 
 /** The SVG elements of a saved route: one path for each pace band, and its two ends. */
 export function RouteLine({ drawing }: { drawing: RouteDrawing }): ReactNode {
   const { paceBands } = useTheme();
   return (
     <>
-      {formatBandPaths(drawing.lines).map(
+      {formatBandPaths(drawing.lines, ROUTE_OFFSET_PX).map(
         (path, bandIndex) =>
           path !== '' && (
             <Path

@@ -1,11 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/TextField';
 import { MAX_NOTES_LENGTH } from '@/domain/session/session';
 import { useCompactLayout } from '@/hooks/use-compact-layout';
 import type { FocusScrollHandlers } from '@/hooks/use-focus-scroll';
 import type { NotesDraft } from '@/hooks/use-notes-draft';
+import { STORAGE_ERROR_MESSAGE } from '@/hooks/use-toast';
 import { spacing } from '@/themes/tokens';
 
 /** The heights that fit between the header and the keyboard. Longer text scrolls inside the field. */
@@ -32,14 +34,13 @@ export function NotesField({ draft, scrollHandlers }: NotesFieldProps): ReactNod
         placeholder="Conditions, company, how it felt"
         value={draft.text}
         maxLength={MAX_NOTES_LENGTH}
-        error={
-          draft.hasSaveFailed ? 'Not saved yet. Free up some space, then come back.' : undefined
-        }
+        error={draft.hasSaveFailed ? STORAGE_ERROR_MESSAGE : undefined}
         onChangeText={draft.changeText}
         onFocus={() => handleFocusChange(true)}
         onBlur={() => handleFocusChange(false)}
         style={isFocused && { maxHeight }}
       />
+      {draft.hasSaveFailed && <Button variant="text" label="Try again" onPress={draft.saveText} />}
     </View>
   );
 }

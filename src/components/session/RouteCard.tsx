@@ -46,7 +46,7 @@ export function RouteCard({ result, content, onExpand, onRetry }: RouteCardProps
     return (
       <NoticeCard
         icon="map-marker-off-outline"
-        tone="textSecondary"
+        tone="accent"
         title="No route recorded"
         message="There was no GPS signal during this paddle. Next time, wait for GPS before you start."
       />

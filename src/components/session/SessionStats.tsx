@@ -12,6 +12,8 @@ import { spacing } from '@/themes/tokens';
 
 import { SourceBadge } from './SourceBadge';
 
+const TEN_HOURS_SEC = 36_000;
+
 export function SessionStats({ session }: { session: Session }): ReactNode {
   const { distanceUnit, paceUnit } = useSettings();
   const { isNarrow } = useCompactLayout();
@@ -25,7 +27,9 @@ export function SessionStats({ session }: { session: Session }): ReactNode {
     { label: 'Best pace', ...formatPace(session.bestPaceSecPerKm, paceUnit) },
     ...(avgHr === null ? [] : [{ label: 'Avg heart', value: String(avgHr), unit: 'bpm' }]),
   ];
-  const cellStyle = stats.length > 4 && !isNarrow ? styles.thirdCell : styles.halfCell;
+  const hasLongValues = paceUnit === 'per500m' || session.elapsedSec >= TEN_HOURS_SEC;
+  const cellStyle =
+    stats.length > 4 && !isNarrow && !hasLongValues ? styles.thirdCell : styles.halfCell;
 
   return (
     <Surface style={styles.card}>

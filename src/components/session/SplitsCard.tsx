@@ -7,7 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Surface } from '@/components/ui/Surface';
 import type { PaceUnit } from '@/domain/settings';
 import { classifyPace } from '@/domain/track/pace-bands';
-import { computeSplits } from '@/domain/track/splits';
+import { computeSplits, selectReferencePaces } from '@/domain/track/splits';
 import { useSettings } from '@/hooks/use-settings';
 import { useTheme } from '@/themes/theme-context';
 import { spacing } from '@/themes/tokens';
@@ -41,9 +41,10 @@ export const SplitsCard = memo(function SplitsCard({
     [fastestPace, Math.max(slowestPace, fastestPace * MIN_BAR_PACE_RATIO)],
     [100, SHORTEST_BAR_PERCENTAGE],
   );
+  const referencePaces = selectReferencePaces(splits, bands);
   const createBarStyle = (paceSecPerKm: number): ViewStyle => ({
     width: `${scalePace(paceSecPerKm)}%`,
-    backgroundColor: paceBands[classifyPace(bands.sortedPaces, paceSecPerKm)],
+    backgroundColor: paceBands[classifyPace(referencePaces, paceSecPerKm)],
   });
 
   return (

@@ -51,11 +51,15 @@ function listCandidateBoxes({ anchor, label }: FlagPin): Rectangle[] {
   const height = LABEL_HEIGHT_PX;
   const above = anchor.y - POLE_LENGTH_PX - height;
   const below = anchor.y + POLE_LENGTH_PX;
-  const rowPitch = height + 2 * MARGIN_PX;
-  return [above, below, above - rowPitch, below + rowPitch].flatMap((y) => [
-    { x: anchor.x, y, width, height },
-    { x: anchor.x - width, y, width, height },
-  ]);
+  const level = anchor.y - height / 2;
+  return [
+    { x: anchor.x, y: above },
+    { x: anchor.x - width, y: above },
+    { x: anchor.x + POLE_LENGTH_PX, y: level },
+    { x: anchor.x - POLE_LENGTH_PX - width, y: level },
+    { x: anchor.x, y: below },
+    { x: anchor.x - width, y: below },
+  ].map((corner) => ({ ...corner, width, height }));
 }
 
 function hasOverlap(first: Rectangle, second: Rectangle): boolean {

@@ -1,4 +1,4 @@
-import { sum } from 'd3-array';
+import { pairs, sum } from 'd3-array';
 import simplify from 'simplify-js';
 
 import type { PlanarPoint } from '../geo';
@@ -26,19 +26,29 @@ function limitLineCount<Line extends Polyline>(
   return lines.filter((line) => longestLines.has(line));
 }
 
-/** Simplifies `lines` by `toleranceM`, doubling it until at most `maxVertexCount` vertices remain. */
-export function simplifyPolylines<Line extends Polyline>(
+function simplifyEachLine<Line extends Polyline>(
   lines: readonly Line[],
   toleranceM: number,
+): Line[] {
+  return lines.map((line) => ({ ...line, vertices: simplify(line.vertices, toleranceM) }));
+}
+
+/** Simplifies `lines` by `minToleranceM`, doubling it until at most `maxVertexCount` vertices remain. */
+export function simplifyPolylines<Line extends Polyline>(
+  lines: readonly Line[],
+  minToleranceM: number,
   maxVertexCount: number,
 ): Line[] {
   // No tolerance reduces a line to fewer than 2 vertices.
-  const simplified = limitLineCount(lines, maxVertexCount / 2).map((line) => ({
-    ...line,
-    vertices: simplify(line.vertices, toleranceM),
-  }));
-  if (countVertices(simplified) <= maxVertexCount) return simplified;
-  return simplifyPolylines(simplified, toleranceM * 2, maxVertexCount);
+  const finestLines = simplifyEachLine(limitLineCount(lines, maxVertexCount / 2), minToleranceM);
+  let simplifiedLines = finestLines;
+  let toleranceM = minToleranceM;
+  while (countVertices(simplifiedLines) > maxVertexCount) {
+    toleranceM *= 2;
+    // Each pass starts from finestLines, so that errors do not accumulate.
+    simplifiedLines = simplifyEachLine(finestLines, toleranceM);
+  }
+  return simplifiedLines;
 }
 
 function isEdgeOutside(from: PlanarPoint, to: PlanarPoint, bounds: Bounds): boolean {
@@ -63,6 +73,25 @@ export function clipPolyline<Line extends Polyline>(line: Line, bounds: Bounds):
     }
   }
   return parts;
+}
+
+/** Returns the unit vector to the right of the edge, or a zero vector for an edge of no length. */
+function computeRightNormal(from: PlanarPoint, to: PlanarPoint): PlanarPoint {
+  const length = Math.hypot(to.x - from.x, to.y - from.y) || 1;
+  return { x: (from.y - to.y) / length, y: (to.x - from.x) / length };
+}
+
+/** Moves a line of at least two `vertices` by `distance` to the right of its direction. */
+export function offsetVertices(vertices: readonly PlanarPoint[], distance: number): PlanarPoint[] {
+  const normals = pairs(vertices, computeRightNormal);
+  return vertices.map(({ x, y }, index) => {
+    const before = normals[Math.max(index - 1, 0)];
+    const after = normals[Math.min(index, normals.length - 1)];
+    return {
+      x: x + (distance * (before.x + after.x)) / 2,
+      y: y + (distance * (before.y + after.y)) / 2,
+    };
+  });
 }
 
 export function formatVertex({ x, y }: PlanarPoint): string {

@@ -4,7 +4,13 @@ import { createProjection, type Coordinate, type PlanarPoint } from '../geo';
 import type { TrackPoint } from '../series/series';
 import { getBandAtDistance, PACE_BAND_COUNT, type PaceBands } from '../track/pace-bands';
 import type { TrackProfile } from '../track/track-profile';
-import { clipPolyline, formatPath, simplifyPolylines, type Polyline } from './polylines';
+import {
+  clipPolyline,
+  formatPath,
+  offsetVertices,
+  simplifyPolylines,
+  type Polyline,
+} from './polylines';
 import {
   computeBounds,
   computeVisibleBounds,
@@ -14,7 +20,7 @@ import {
   type Viewport,
 } from './viewport';
 
-export const MAX_ROUTE_VERTEX_COUNT = 2000;
+const MAX_ROUTE_VERTEX_COUNT = 2000;
 const SIMPLIFY_TOLERANCE_PX = 0.4;
 /** More than the route's stroke width, so that no line ends inside the view. */
 const CLIP_MARGIN_PX = 10;
@@ -89,9 +95,16 @@ export function buildRouteDrawing(
   };
 }
 
-/** Returns one SVG path for each pace band, slowest first. */
-export function formatBandPaths(lines: readonly BandLine[]): string[] {
+/**
+ * Returns one SVG path for each pace band, slowest first. Lines lie `offsetPx` to the right of the
+ * direction of travel, so that the return leg of an out-and-back does not hide the outward leg.
+ */
+export function formatBandPaths(lines: readonly BandLine[], offsetPx: number): string[] {
+  const offsetLines = lines.map((line) => ({
+    ...line,
+    vertices: offsetVertices(line.vertices, offsetPx),
+  }));
   return range(PACE_BAND_COUNT).map((bandIndex) =>
-    formatPath(lines.filter((line) => line.bandIndex === bandIndex)),
+    formatPath(offsetLines.filter((line) => line.bandIndex === bandIndex)),
   );
 }

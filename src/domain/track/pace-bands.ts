@@ -10,7 +10,7 @@ const MIDDLE_BAND_INDEX = 2;
 const MIN_SECTION_LENGTH_M = 40;
 const MAX_SECTION_COUNT = 60;
 /** A section's pace is measured over this many section lengths on each side of its centre. */
-const SMOOTHING_RADIUS = 1.5;
+export const SMOOTHING_RADIUS = 1.5;
 /** Paces that differ by less than this ratio rank as equal, so a constant pace is one colour. */
 const EQUAL_PACE_RATIO = 1.015;
 
@@ -42,6 +42,15 @@ function computeSmoothedPace(profile: TrackProfile, centerM: number, radiusM: nu
   return durationMs / (endM - startM);
 }
 
+/** Replaces each inner value with the median of three, so that no single section stands out. */
+function applyMedianFilter(values: readonly number[]): number[] {
+  const filtered = [...values];
+  for (let index = 1; index < filtered.length - 1; index++) {
+    filtered[index] = filtered.slice(index - 1, index + 2).sort(ascending)[1];
+  }
+  return filtered;
+}
+
 /** Returns the quantile band of `paceSecPerKm` among `sortedPaces`, from 0 (slow) to 4 (fast). */
 export function classifyPace(sortedPaces: readonly number[], paceSecPerKm: number): number {
   if (sortedPaces.length === 0) return MIDDLE_BAND_INDEX;
@@ -67,9 +76,10 @@ export function computePaceBands(profile: TrackProfile): PaceBands {
     Math.floor(profile.distanceM / MIN_SECTION_LENGTH_M),
   );
   const sectionLengthM = profile.distanceM / sectionCount;
-  const paces = range(sectionCount).map((index) =>
+  const smoothedPaces = range(sectionCount).map((index) =>
     computeSmoothedPace(profile, (index + 0.5) * sectionLengthM, SMOOTHING_RADIUS * sectionLengthM),
   );
+  const paces = applyMedianFilter(smoothedPaces);
   const sortedPaces = [...paces].sort(ascending);
   return {
     sectionLengthM,

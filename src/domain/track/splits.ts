@@ -1,9 +1,9 @@
-import { pairs, range } from 'd3-array';
+import { ascending, pairs, range } from 'd3-array';
 
 import type { PaceUnit } from '../settings';
 import { PACE_UNIT_METERS } from '../units';
 import { computePace, MIN_PACE_DISTANCE_M } from './pace';
-import { computeMovingMsAtDistance } from './pace-bands';
+import { computeMovingMsAtDistance, SMOOTHING_RADIUS, type PaceBands } from './pace-bands';
 import type { TrackProfile } from './track-profile';
 
 /** A last split this close to a whole number of splits counts as whole, as 1.00 km reads. */
@@ -46,4 +46,14 @@ export function computeSplits(profile: TrackProfile, paceUnit: PaceUnit): Split[
     const paceSecPerKm = computePace(movingSec, isPartial ? distanceM : splitLengthM);
     return { distanceM, movingSec, paceSecPerKm, isPartial };
   });
+}
+
+/**
+ * Returns the sorted paces that rank `splits` into bands: the map's, so that colours match its
+ * legend. Splits shorter than the map's smoothing window vary more, so they rank among themselves.
+ */
+export function selectReferencePaces(splits: readonly Split[], bands: PaceBands): number[] {
+  const smoothingWindowM = 2 * SMOOTHING_RADIUS * bands.sectionLengthM;
+  if (splits.some(({ distanceM }) => distanceM >= smoothingWindowM)) return bands.sortedPaces;
+  return splits.flatMap(({ paceSecPerKm }) => paceSecPerKm ?? []).sort(ascending);
 }
