@@ -1,0 +1,3 @@
+<resources>
+  <color name="launcher_background">#080A0D</color>
+</resources>
