@@ -6,6 +6,7 @@ import { navigateBack, NavigationHeader } from '@/components/ui/NavigationHeader
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { formatCount } from '@/domain/units';
 import { useArchiveExporter } from '@/hooks/use-archive-exporter';
+import { useCompactLayout } from '@/hooks/use-compact-layout';
 import { useSessions } from '@/hooks/use-sessions';
 
 import { ExportIntroduction } from './ExportIntroduction';
@@ -18,17 +19,20 @@ function ExportLayout(props: { footer: ReactNode; children: ReactNode }): ReactN
 
 export function ExportScreen(): ReactNode {
   const sessions = useSessions();
+  const { isShort } = useCompactLayout();
   const { startExport, cancelExport, ...state } = useArchiveExporter();
   const doneButton = <Button variant="secondary" label="Done" onPress={navigateBack} />;
 
   if (state.status === 'running') {
     return (
       <ExportLayout footer={<Button variant="secondary" label="Cancel" onPress={cancelExport} />}>
-        <EmptyState
-          icon="folder-zip-outline"
-          title="Packing your paddles"
-          message="A long history can take a few minutes."
-        />
+        {!isShort && (
+          <EmptyState
+            icon="folder-zip-outline"
+            title="Packing your paddles"
+            message="A long history can take a few minutes."
+          />
+        )}
         <TransferProgress
           label="Exporting"
           completedCount={state.exportedCount + state.omittedSessions.length}
