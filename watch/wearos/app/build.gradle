@@ -89,7 +89,6 @@ dependencies {
   implementation 'androidx.wear:wear-ongoing:1.1.0'
   implementation 'androidx.wear.compose:compose-foundation:1.6.1'
   implementation 'androidx.wear.compose:compose-material3:1.6.1'
-  implementation 'com.google.android.gms:play-services-location:21.3.0'
   implementation 'com.google.android.gms:play-services-wearable:19.0.0'
   // Health Services has ListenableFuture in its API but does not export it.
   implementation 'com.google.guava:guava:33.3.1-android'
