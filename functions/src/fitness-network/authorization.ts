@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { logger } from 'firebase-functions';
+import * as logger from 'firebase-functions/logger';
 import { HttpsError } from 'firebase-functions/https';
 
 import {

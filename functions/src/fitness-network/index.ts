@@ -4,6 +4,7 @@ import { z } from 'zod';
 import type { Connection } from '@/domain/fitness-network/connection';
 import { uploadRequestSchema } from '@/domain/fitness-network/upload';
 
+import { requireExistingUser } from '../account/auth-users';
 import { parseRequest, requireUid } from '../callable-request';
 import { completeAuthorization, startAuthorization } from './authorization';
 import { readConnectionDocument } from './connection-document';
@@ -36,6 +37,8 @@ export const getNetworkConnection = onCall(OPTIONS, (request) =>
 
 export const startNetworkAuthorization = onCall(OPTIONS, async (request) => {
   const uid = requireUid(request);
+  // An ID token stays valid for up to an hour after its account is deleted.
+  await requireExistingUser(uid);
   return { authorizationUrl: await startAuthorization(requireNetworkConfig(), uid) };
 });
 

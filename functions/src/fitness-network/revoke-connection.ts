@@ -1,4 +1,4 @@
-import { logger } from 'firebase-functions';
+import * as logger from 'firebase-functions/logger';
 
 import { firestore } from '../firebase-admin';
 import { getConnectionReference, readConnectionDocument } from './connection-document';
