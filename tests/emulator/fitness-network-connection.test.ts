@@ -25,10 +25,9 @@ let server;
 beforeAll(async () => {
   // The SDK logs each denied write.
   setLogLevel('silent');
+  // It needs no cleanup: emulator-client.ts deletes every Firebase app.
   rulesEnvironment = await initializeTestEnvironment({ projectId: PROJECT_ID });
 });
-
-afterAll(() => rulesEnvironment.cleanup());
 
 beforeEach(() => {
   server = new FitnessNetworkServer();

@@ -17,6 +17,8 @@ const UPLOADED = { status: 'uploaded', activityId: '9001' };
 const PROCESSING = { status: 'processing' };
 const FAILED = { status: 'failed' };
 const QUARTER_HOUR_MS = 900_000;
+// Built before any request: it blocks the event loop for longer than a keep-alive timeout.
+const LONG_SESSION = buildSession(createSampleSessionInput({ seed: 1, type: 'kayak', source: 'watch', routeKind: 'lake', startTime: START_TIME, durationSec: 48 * 3600 }));
 
 let server;
 let phone;
@@ -71,16 +73,7 @@ describe('the upload request', () => {
   });
 
   it('carries every point of a 48-hour watch session, compressed', async () => {
-    const options = {
-      seed: 1,
-      type: 'kayak',
-      source: 'watch',
-      routeKind: 'lake',
-      startTime: START_TIME,
-    };
-    const { session, chunks } = buildSession(
-      createSampleSessionInput({ ...options, durationSec: 48 * 3600 }),
-    );
+    const { session, chunks } = LONG_SESSION;
 
     await network.uploadSession({ session, chunks });
 
