@@ -19,8 +19,8 @@ export default function ConnectionsRoute(): ReactNode {
           <HealthSettingItems />
         </ListGroup>
         <AppText variant="caption" color="textSecondary" style={styles.explanation}>
-          Each new paddle is saved as a workout with its time and distance. Wakeline reads none of
-          the health data on this phone.
+          Each new paddle is saved as a workout with its time and distance. The phone app never
+          reads your health data.
         </AppText>
       </Section>
       <Section title="Sharing">

@@ -1,4 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getApps } from 'firebase/app';
+import { getAuth } from 'firebase/auth';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { useStore } from 'zustand';
@@ -25,6 +27,16 @@ async function persistConnections({ state }: FakeFitnessNetwork): Promise<void> 
   state.subscribe(
     ({ statusByUid }) => void AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(statusByUid)),
   );
+}
+
+/** A Firebase app exists when the Auth emulator is in use. Otherwise the fake holds the sign-in. */
+function identifyCaller({ auth, fitnessNetwork }: FakeServices): void {
+  let fakeUid: string | undefined;
+  auth.addUserListener((user) => {
+    fakeUid = user?.uid;
+  });
+  fitnessNetwork.getCallerUid = () =>
+    (getApps().length > 0 ? getAuth().currentUser?.uid : fakeUid) ?? '';
 }
 
 function HealthPanel({ health }: FakeServices): ReactNode {
@@ -87,11 +99,9 @@ function NetworkPanel({ authBrowser, fitnessNetwork }: FakeServices): ReactNode 
 }
 
 export const createConnectionsScenarios: ScenarioFactory = (fakes) => {
-  const { fitnessNetwork } = fakes;
-  void persistConnections(fitnessNetwork);
+  identifyCaller(fakes);
+  void persistConnections(fakes.fitnessNetwork);
   return {
-    // The emulator's functions have no network to call, so this replaces their adapter.
-    services: { fitnessNetwork },
     panel: (
       <>
         <HealthPanel {...fakes} />

@@ -1,9 +1,12 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { gunzipSync } from 'node:zlib';
 
+import { isUploadQueued } from '@/domain/fitness-network/upload';
 import { buildSession } from '@/domain/session/build-session';
+import { createCloudServices } from '@/services/firebase/cloud-services-adapter';
 import { createSampleSessionInput } from '@dev/sample-data/sample-session';
 import { createFlag, createTestSession, START_TIME } from '@tests/support/test-data';
+import { createTestServices, startTestRuntime } from '@tests/support/test-runtime';
 
 import {
   createConnectedPhone,
@@ -18,7 +21,16 @@ const PROCESSING = { status: 'processing' };
 const FAILED = { status: 'failed' };
 const QUARTER_HOUR_MS = 900_000;
 // Built before any request: it blocks the event loop for longer than a keep-alive timeout.
-const LONG_SESSION = buildSession(createSampleSessionInput({ seed: 1, type: 'kayak', source: 'watch', routeKind: 'lake', startTime: START_TIME, durationSec: 48 * 3600 }));
+const LONG_SESSION = buildSession(
+  createSampleSessionInput({
+    seed: 1,
+    type: 'kayak',
+    source: 'watch',
+    routeKind: 'lake',
+    startTime: START_TIME,
+    durationSec: 48 * 3600,
+  }),
+);
 
 let server;
 let phone;
@@ -247,5 +259,20 @@ describe('tokens', () => {
 
     expect(await network.uploadSession(request)).toEqual({ status: 'notConnected' });
     expect(await network.getConnection()).toMatchObject({ status: 'revoked' });
+  });
+});
+
+describe('UploadQueue on the production adapter', () => {
+  it('learns of the connection, uploads, and stores the activity id', async () => {
+    const { auth, fitnessNetwork } = createCloudServices(phone);
+    const services = createTestServices({ auth, fitnessNetwork, cloudSync: null });
+    const { sessionStore, uploadQueue } = await startTestRuntime(services);
+    const sessionId = request.session.id;
+    await sessionStore.addSession(request);
+
+    await uploadQueue.enqueueSession(sessionId);
+    while (isUploadQueued(sessionStore.findSession(sessionId))) await sleep(200);
+
+    expect(sessionStore.findSession(sessionId).remoteActivityId).toBe('9001');
   });
 });

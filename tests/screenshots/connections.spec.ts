@@ -1,9 +1,7 @@
 import { test } from '@tests/support/browser-app';
 
 function signIn(page) {
-  return page.evaluate(() =>
-    wakelineDev.fakes.auth.setUser({ uid: 'paddler', email: 'paddler@example.com' }),
-  );
+  return page.evaluate(() => wakelineDev.signInTestUser(wakelineDev.runtime));
 }
 
 /** `serviceName` is `health` or `fitnessNetwork`. */

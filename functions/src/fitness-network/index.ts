@@ -18,7 +18,7 @@ const OPTIONS: CallableOptions = {
   timeoutSeconds: UPLOAD_LOCK_DURATION_SEC,
   maxInstances: 10,
 };
-/** Writing the GPX file of a 48-hour session takes about 250 MB. */
+/** Writing the GPX file of a 48-hour session takes about 320 MB. */
 const UPLOAD_OPTIONS: CallableOptions = { ...OPTIONS, memory: '1GiB', concurrency: 4 };
 
 const redirectRequestSchema = z.object({ redirectUrl: z.string().max(4000) });

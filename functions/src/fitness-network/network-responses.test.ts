@@ -63,6 +63,12 @@ describe('parseUploadResponse', () => {
     });
   });
 
+  it('accepts a duplicate that is reported at submission', () => {
+    const response = createResponse(400, { id_str: '7', error: 'duplicate of activity 42' });
+
+    expect(parseUploadResponse(response).activityId).toBe('42');
+  });
+
   it.each([
     ['rejected', 200, { id_str: '7', error: 'Time information is missing from file' }],
     ['rejected', 404, {}],

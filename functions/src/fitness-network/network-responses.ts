@@ -68,13 +68,12 @@ function createStatusError(
   return new NetworkError(kind, `The network responded with status ${status}: ${bodyExcerpt}`);
 }
 
-function parseSuccessBody<Body>(response: NetworkResponse, schema: z.ZodType<Body>): Body {
-  if (response.status === 429) throw createStatusError('rateLimited', response);
-  if (response.status >= 300) throw createStatusError('unavailable', response);
-  const body = parseJson(response.body, schema);
-  if (body) return body;
+/** Returns the error for a response that lacks the expected body. */
+function createResponseError(response: NetworkResponse): NetworkError {
+  if (response.status === 429) return createStatusError('rateLimited', response);
+  if (response.status >= 300) return createStatusError('unavailable', response);
   // The message omits the body, which may contain a token.
-  throw new NetworkError('unavailable', `A response with status ${response.status} is malformed`);
+  return new NetworkError('unavailable', `A response with status ${response.status} is malformed`);
 }
 
 /** Parses the response of `POST /oauth/token`. @throws NetworkError */
@@ -83,7 +82,8 @@ export function parseTokenResponse(response: NetworkResponse): Tokens {
   if ([400, 401].includes(response.status) && !parseJson(response.body, clientErrorBodySchema)) {
     throw createStatusError('unauthorized', response);
   }
-  const body = parseSuccessBody(response, tokenBodySchema);
+  const body = parseJson(response.body, tokenBodySchema);
+  if (!body) throw createResponseError(response);
   return {
     accessToken: body.access_token,
     refreshToken: body.refresh_token,
@@ -95,7 +95,10 @@ export function parseTokenResponse(response: NetworkResponse): Tokens {
 export function parseUploadResponse(response: NetworkResponse): UploadProgress {
   if (response.status === 401) throw createStatusError('unauthorized', response);
   if (response.status === 404) throw createStatusError('rejected', response);
-  const { id_str: uploadId, activity_id, error } = parseSuccessBody(response, uploadBodySchema);
+  // A file that is refused at submission has status 400 and the same body as a processing error.
+  const body = parseJson(response.body, uploadBodySchema);
+  if (!body) throw createResponseError(response);
+  const { id_str: uploadId, activity_id, error } = body;
   const activityId = activity_id?.toString() ?? error?.match(DUPLICATE_PATTERN)?.[1] ?? null;
   if (error && activityId === null) {
     throw new NetworkError('rejected', `Processing of upload ${uploadId} failed: ${error}`);

@@ -81,7 +81,7 @@ export function NetworkConnectionItem(): ReactNode {
         <ConfirmDialog
           icon="link-variant-off"
           title={`Disconnect ${networkName}?`}
-          message="Uploads stop on all your phones. Paddles that are already there stay there."
+          message="Uploads stop on all your phones. Paddles you have already uploaded are not removed."
           confirmLabel="Disconnect"
           onConfirm={disconnect}
           onDismiss={() => setIsConfirming(false)}

@@ -18,7 +18,7 @@ export function NetworkSettingItems(): ReactNode {
         <SwitchItem
           icon="cloud-upload-outline"
           title="Upload automatically"
-          subtitle={networkConnected ? 'Each new paddle you save' : 'Available once connected'}
+          subtitle={networkConnected ? 'Each new paddle' : 'Connect first'}
           value={autoUpload && networkConnected}
           disabled={!networkConnected}
           onChange={setAutoUpload}

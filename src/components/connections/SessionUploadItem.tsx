@@ -26,7 +26,7 @@ export function SessionUploadItem({ session }: { session: Session }): ReactNode 
   );
 
   const itemPropsByControl: Record<UploadControl, Partial<ListItemProps>> = {
-    upload: { onPress: enqueueSession },
+    upload: { actionLabel: 'Upload', onPress: enqueueSession },
     retry: { actionLabel: 'Retry', onPress: enqueueSession },
     connect: { onPress: () => router.push('/connections') },
     busy: { accessory: <BusyIndicator /> },

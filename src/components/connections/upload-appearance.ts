@@ -92,7 +92,7 @@ export function getUploadAppearance(
   if (!isUploadQueued(session)) {
     return connectPrompt
       ? { ...NOT_QUEUED, subtitle: connectPrompt, control: 'connect' }
-      : { ...NOT_QUEUED, subtitle: `Share this paddle on ${networkName}`, control: 'upload' };
+      : { ...NOT_QUEUED, subtitle: `Share on ${networkName}`, control: 'upload' };
   }
   if (connectPrompt)
     return { ...PENDING, tone: 'warning', subtitle: connectPrompt, control: 'connect' };

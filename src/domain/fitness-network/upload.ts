@@ -8,7 +8,7 @@ const MAX_UPLOAD_CHUNK_COUNT = 120;
 
 /**
  * Carries the stored chunks, from which the function writes the GPX file. For 48 hours that file
- * exceeds the 32 MB limit of a function request, and the chunks are about an eighth of its size.
+ * exceeds the 32 MB limit of a function request, and the chunks are about a sixth of its size.
  */
 export const uploadRequestSchema = z.object({
   session: syncedSessionSchema.pick({
