@@ -1,4 +1,4 @@
-import { act, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { REDIRECT_URI } from '@/domain/fitness-network/connection';
 import {
@@ -18,6 +18,13 @@ function renderSettings(runtime) {
 async function renderNewSession(runtime, inputOverrides) {
   const sessionId = await saveRecordedSession(runtime, inputOverrides);
   await renderApp({ path: `/session/${sessionId}`, runtime });
+}
+
+async function confirmDisconnection() {
+  await pressButton('Disconnect');
+  // The row behind the dialog has the same text, but only the dialog's button has it as its label.
+  fireEvent.press(screen.getByLabelText('Disconnect'));
+  await advanceTimers(0);
 }
 
 function getHealthSwitch() {
@@ -96,8 +103,7 @@ describe('the fitness network setting', () => {
   it('disconnects after confirmation', async () => {
     await renderSettings(await startConnectedRuntime());
 
-    await pressButton('Connected');
-    await pressButton('Disconnect');
+    await confirmDisconnection();
 
     expect(screen.getByText('Not connected')).toBeOnTheScreen();
   });
@@ -107,8 +113,7 @@ describe('the fitness network setting', () => {
     runtime.services.connectivity.setOnline(false);
     await renderSettings(runtime);
 
-    await pressButton('Connected');
-    await pressButton('Disconnect');
+    await confirmDisconnection();
 
     expect(screen.getByText(/^Could not disconnect/)).toBeOnTheScreen();
     expect(screen.getByText('Connected')).toBeOnTheScreen();
