@@ -26,29 +26,19 @@ function limitLineCount<Line extends Polyline>(
   return lines.filter((line) => longestLines.has(line));
 }
 
-function simplifyEachLine<Line extends Polyline>(
-  lines: readonly Line[],
-  toleranceM: number,
-): Line[] {
-  return lines.map((line) => ({ ...line, vertices: simplify(line.vertices, toleranceM) }));
-}
-
-/** Simplifies `lines` by `minToleranceM`, doubling it until at most `maxVertexCount` vertices remain. */
+/** Simplifies `lines` by `toleranceM`, doubling it until at most `maxVertexCount` vertices remain. */
 export function simplifyPolylines<Line extends Polyline>(
   lines: readonly Line[],
-  minToleranceM: number,
+  toleranceM: number,
   maxVertexCount: number,
 ): Line[] {
   // No tolerance reduces a line to fewer than 2 vertices.
-  const finestLines = simplifyEachLine(limitLineCount(lines, maxVertexCount / 2), minToleranceM);
-  let simplifiedLines = finestLines;
-  let toleranceM = minToleranceM;
-  while (countVertices(simplifiedLines) > maxVertexCount) {
-    toleranceM *= 2;
-    // Each pass starts from finestLines, so that errors do not accumulate.
-    simplifiedLines = simplifyEachLine(finestLines, toleranceM);
-  }
-  return simplifiedLines;
+  const simplified = limitLineCount(lines, maxVertexCount / 2).map((line) => ({
+    ...line,
+    vertices: simplify(line.vertices, toleranceM),
+  }));
+  if (countVertices(simplified) <= maxVertexCount) return simplified;
+  return simplifyPolylines(simplified, toleranceM * 2, maxVertexCount);
 }
 
 function isEdgeOutside(from: PlanarPoint, to: PlanarPoint, bounds: Bounds): boolean {
