@@ -57,10 +57,8 @@ beforeEach(() => {
   setProviderResponse(200, createProviderResponse());
 });
 
-afterAll(async () => {
-  provider.close().closeAllConnections();
-  await testEnvironment.cleanup();
-});
+// emulator-client deletes every Firebase app, including those of testEnvironment.
+afterAll(() => provider.close().closeAllConnections());
 
 describe('getForecast', () => {
   it('returns a forecast to a caller who is signed out', async () => {
