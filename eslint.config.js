@@ -2,7 +2,7 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const typescriptEslint = require('typescript-eslint');
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'tests/**', 'playwright.config.ts'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'tests/**', 'playwright*.config.ts'];
 
 /** Each layer may import only its own entry and the entries after it. */
 const LAYERS = [
@@ -25,6 +25,13 @@ const ADAPTER_IMPORTS = {
 const UI_IMPORTS = {
   regex: '^(react|react-native|expo)($|[-/])',
   message: 'This layer must run without React and native modules.',
+};
+
+const TEXT_OUTSIDE_TEXT_ELEMENT = {
+  selector:
+    ':matches(JSXFragment, JSXElement[openingElement.name.name!=/Text$/]) > ' +
+    ':matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type=/Literal$/])',
+  message: 'A phone renders strings only inside <AppText> or <Text>.',
 };
 
 function restrictImports(files, patterns) {
@@ -57,6 +64,7 @@ module.exports = defineConfig([
       'import/no-named-as-default-member': 'off',
     },
   },
+  { files: ['**/*.tsx'], rules: { 'no-restricted-syntax': ['error', TEXT_OUTSIDE_TEXT_ELEMENT] } },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.{ts,tsx}'],

@@ -57,7 +57,6 @@ export function SessionList({ sessions }: { sessions: readonly Session[] }): Rea
 
   return (
     <>
-      {' '}
       <SwipeListView<Session>
         ref={listRef}
         useSectionList
