@@ -9,7 +9,7 @@ import type { Session } from '@/domain/session/session';
 import { computePaceBands, type PaceBands } from '@/domain/track/pace-bands';
 import { buildTrackProfile, type TrackProfile } from '@/domain/track/track-profile';
 
-import { yieldToScreen } from './transfer/yield-to-screen';
+import { yieldToEventLoop } from './transfer/yield-to-event-loop';
 
 /** One chunk of each series holds two hours, which is too little work to divide. */
 const MAX_UNINTERRUPTED_CHUNK_COUNT = 3;
@@ -45,7 +45,7 @@ export async function analyzeSession(
   signal: AbortSignal,
 ): Promise<SessionAnalysis> {
   const runStep = async <Result>(computeResult: () => Result): Promise<Result> => {
-    if (chunks.length > MAX_UNINTERRUPTED_CHUNK_COUNT) await yieldToScreen(signal);
+    if (chunks.length > MAX_UNINTERRUPTED_CHUNK_COUNT) await yieldToEventLoop(signal);
     return computeResult();
   };
 

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { SyncBadge } from '@/components/account/SyncBadge';
 import { NoticeCard } from '@/components/ui/NoticeCard';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
+import { WatchImportNotice } from '@/components/watch/WatchImportNotice';
 import { formatCount } from '@/domain/units';
 import { useRecorderState } from '@/hooks/use-recorder-state';
 import { useRuntime } from '@/hooks/use-runtime';
@@ -16,6 +17,7 @@ export function HistoryHeader(): ReactNode {
   return (
     <>
       <ScreenTitle title="History" accessory={<SyncBadge />} />
+      <WatchImportNotice />
       {unreadableCount > 0 && (
         <NoticeCard
           icon="file-alert-outline"

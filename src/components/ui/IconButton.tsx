@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type PressableProps } from 'react-native';
 
 import { getTintColor, type Tone } from '@/themes/theme';
 import { useTheme } from '@/themes/theme-context';
@@ -8,7 +8,10 @@ import { radii, touchTargets } from '@/themes/tokens';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
-interface IconButtonProps {
+interface IconButtonProps extends Pick<
+  PressableProps,
+  'aria-valuetext' | 'onLongPress' | 'onPressOut'
+> {
   icon: IconName;
   /** The accessible name. */
   label: string;
@@ -25,10 +28,12 @@ export function IconButton({
   tone = 'textPrimary',
   isTinted = false,
   disabled = false,
+  ...pressableProps
 }: IconButtonProps): ReactNode {
   const backgroundColor = getTintColor(useTheme(), tone);
   return (
     <Touchable
+      {...pressableProps}
       aria-label={label}
       disabled={disabled}
       onPress={onPress}

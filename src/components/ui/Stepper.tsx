@@ -1,13 +1,8 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getTintColor } from '@/themes/theme';
-import { useTheme } from '@/themes/theme-context';
-import { radii, touchTargets } from '@/themes/tokens';
-
-import { Icon } from './Icon';
+import { IconButton } from './IconButton';
 import { QuantityText } from './QuantityText';
-import { Touchable } from './Touchable';
 
 const REPEAT_INTERVAL_MS = 90;
 
@@ -32,7 +27,6 @@ export function Stepper({
   step = 1,
   onChange,
 }: StepperProps): ReactNode {
-  const backgroundColor = getTintColor(useTheme(), 'accent');
   const [heldDelta, setHeldDelta] = useState(0);
   const addDelta = (delta: number): number => Math.min(max, Math.max(min, value + delta));
   const repeatedValue = addDelta(heldDelta);
@@ -47,22 +41,19 @@ export function Stepper({
     return () => clearTimeout(timer);
   }, [repeatedValue, value, min, max, onChange]);
 
-  const renderButton = (delta: number): ReactNode => {
-    const isAtLimit = addDelta(delta) === value;
-    return (
-      <Touchable
-        aria-label={`${delta < 0 ? 'Decrease' : 'Increase'} ${valueName}`}
-        aria-valuetext={`${value} ${unit}`}
-        disabled={isAtLimit}
-        onPress={() => onChange(addDelta(delta))}
-        onLongPress={() => setHeldDelta(delta)}
-        onPressOut={() => setHeldDelta(0)}
-        style={[styles.button, { backgroundColor }, isAtLimit && styles.disabled]}
-      >
-        <Icon name={delta < 0 ? 'minus' : 'plus'} size={24} color="accent" />
-      </Touchable>
-    );
-  };
+  const renderButton = (delta: number): ReactNode => (
+    <IconButton
+      isTinted
+      tone="accent"
+      icon={delta < 0 ? 'minus' : 'plus'}
+      label={`${delta < 0 ? 'Decrease' : 'Increase'} ${valueName}`}
+      aria-valuetext={`${value} ${unit}`}
+      disabled={addDelta(delta) === value}
+      onPress={() => onChange(addDelta(delta))}
+      onLongPress={() => setHeldDelta(delta)}
+      onPressOut={() => setHeldDelta(0)}
+    />
+  );
 
   return (
     <View style={styles.stepper}>
@@ -77,13 +68,5 @@ export function Stepper({
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center' },
-  button: {
-    width: touchTargets.standard,
-    height: touchTargets.standard,
-    borderRadius: radii.pill,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  disabled: { opacity: 0.4 },
   value: { minWidth: 78, alignItems: 'center' },
 });

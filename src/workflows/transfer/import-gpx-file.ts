@@ -13,7 +13,7 @@ import {
   READ_FAILED_MESSAGE,
   SAVE_FAILED_MESSAGE,
 } from './import-messages';
-import { yieldToScreen } from './yield-to-screen';
+import { yieldToEventLoop } from './yield-to-event-loop';
 
 const BYTES_PER_MB = 1024 * 1024;
 
@@ -35,7 +35,7 @@ async function readGpxFile(
 ): Promise<GpxSessionInput> {
   const reportProgress = (parsedFraction: number): Promise<void> => {
     onProgress?.(parsedFraction);
-    return yieldToScreen(signal);
+    return yieldToEventLoop(signal);
   };
   await reportProgress(0);
   if (file.sizeBytes > MAX_GPX_SIZE_MB * BYTES_PER_MB) throw new GpxError({ code: 'tooLarge' });
@@ -77,7 +77,7 @@ export async function importGpxFile(
     if (duplicate) return { status: 'duplicate', session: duplicate };
 
     const type = input.type ?? (await options.requestPaddleType());
-    await yieldToScreen(options.signal);
+    await yieldToEventLoop(options.signal);
     if (type === null) return { status: 'skipped' };
     return await storeSession(context, buildSession({ ...input, type }));
   } catch (error) {

@@ -2,7 +2,7 @@ import { strToU8, Zip, ZipDeflate } from 'fflate';
 
 import type { ShareableFile } from '@/services/file-sharing/file-sharing';
 
-import { yieldToScreen } from './yield-to-screen';
+import { yieldToEventLoop } from './yield-to-event-loop';
 
 /** The number of bytes that are compressed between two yields. */
 const STEP_SIZE_BYTES = 64 * 1024;
@@ -31,7 +31,7 @@ export class ZipWriter {
     this.zip.add(entry);
     const bytes = strToU8(text);
     for (let offset = 0; offset < bytes.length; offset += STEP_SIZE_BYTES) {
-      await yieldToScreen(signal);
+      await yieldToEventLoop(signal);
       const endOffset = offset + STEP_SIZE_BYTES;
       entry.push(bytes.subarray(offset, endOffset), endOffset >= bytes.length);
     }
