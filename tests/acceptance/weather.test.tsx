@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 import { RefreshControl } from 'react-native';
 
 import { advanceTimers, pressButton, pressControl, renderApp } from '@tests/support/render-app';
@@ -166,7 +166,7 @@ describe('the Weather tab', () => {
   it('uses the units chosen in Settings', async () => {
     await renderApp({ path: '/settings', runtime: await startRuntimeWithFix() });
 
-    await pressControl('radio', 'knots');
+    await pressControl('radio', 'kts');
     await pressControl('radio', '°F');
     await pressControl('tab', 'Weather');
 

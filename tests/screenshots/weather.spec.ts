@@ -1,4 +1,4 @@
-import { test } from '@tests/support/browser-app';
+import { expect, test } from '@tests/support/browser-app';
 
 function setModes(page, modes) {
   return page.evaluate((value) => wakelineDev.fakes.weather.modes.setState(value), modes);
@@ -39,6 +39,24 @@ test('weather: failed with a cached report', async ({ app, page }) => {
   await page.evaluate(() => wakelineDev.runtime.weather.refreshWeather());
   await app.expectText(/^Not updated/);
   await app.captureScreen('weather-not-updated');
+});
+
+test('weather: the longest values', async ({ app, page }) => {
+  await app.openRoute('/weather');
+  await app.expectText('Wind from SW');
+  await page.evaluate(() => {
+    const storm = { windMps: 31.2, gustMps: 44.4, tempC: -22, condition: 'thunderstorm' };
+    const { state } = wakelineDev.runtime.weather;
+    const [report] = state.getState().reports;
+    const hourly = report.hourly.with(1, { ...report.hourly[1], ...storm });
+    state.setState({ reports: [{ ...report, current: { ...report.current, ...storm }, hourly }] });
+  });
+  await app.captureScreen('weather-long-values');
+
+  // The narrowest window that has the regular layout.
+  await page.setViewportSize({ width: 360, height: 740 });
+  const speed = page.getByText('112 km/h', { exact: true });
+  expect(await speed.evaluate((element) => element.scrollWidth - element.clientWidth)).toBe(0);
 });
 
 const RESPONSE_STATES = [

@@ -19,7 +19,8 @@ const PACE_OPTIONS = (['perKm', 'perMi', 'per500m'] as const).map((value) => ({
 
 const WIND_OPTIONS = (['kmh', 'mph', 'knots', 'mps'] as const).map((value) => ({
   value,
-  label: WIND_UNIT_LABELS[value],
+  // "knots" does not fit one of four segments in a window that is 360 points wide.
+  label: value === 'knots' ? 'kts' : WIND_UNIT_LABELS[value],
 }));
 
 const TEMPERATURE_OPTIONS = (['celsius', 'fahrenheit'] as const).map((value) => ({

@@ -21,6 +21,9 @@ import { spacing } from '@/themes/tokens';
 
 import { ConditionIcon } from './ConditionIcon';
 
+/** Scales the font of a speed with three or more characters, so that it fits beside the dial. */
+const LONG_VALUE_SCALE = 0.8;
+
 function formatHeading(wind: WindReading): string {
   const directionDeg = getWindDirectionDeg(wind);
   if (directionDeg !== null) return `Wind from ${getCompassPoint(directionDeg).abbreviation}`;
@@ -31,6 +34,8 @@ export function CurrentWeatherCard({ report }: { report: WeatherReport }): React
   const settings = useSettings();
   const { isNarrow } = useCompactLayout();
   const { current } = report;
+  const speed = formatWindSpeed(current.windMps, settings.windUnit);
+  const speedFontSize = (isNarrow ? 60 : 76) * (speed.value.length > 2 ? LONG_VALUE_SCALE : 1);
   const conditions = (
     <View style={[styles.row, styles.conditions]}>
       <ConditionIcon condition={current.condition} isDaytime={isSunUp(report, report.fetchedAt)} />
@@ -47,11 +52,7 @@ export function CurrentWeatherCard({ report }: { report: WeatherReport }): React
           <AppText variant="label" color="textSecondary">
             {formatHeading(current)}
           </AppText>
-          <QuantityText
-            {...formatWindSpeed(current.windMps, settings.windUnit)}
-            fontSize={isNarrow ? 60 : 76}
-            maxFontScale={1}
-          />
+          <QuantityText {...speed} fontSize={speedFontSize} maxFontScale={1} />
           <AppText variant="bodyStrong">{describeGusts(current, settings.windUnit)}</AppText>
           {!isNarrow && conditions}
         </View>

@@ -19,7 +19,7 @@ import { ConditionIcon } from './ConditionIcon';
 
 const MAX_FONT_SCALE = 1.3;
 /** At a font scale of 1. Fixed widths align the columns of all rows. */
-const COLUMN_WIDTHS = { time: 42, temperature: 34, speeds: 62 };
+const COLUMN_WIDTHS = { time: 42, temperature: 38, speeds: 68 };
 
 interface HourlyRowProps {
   hour: HourlyReading;

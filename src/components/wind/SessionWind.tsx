@@ -76,7 +76,7 @@ export function SessionWind({ wind, points }: SessionWindProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 48, paddingVertical: spacing.xs },
+  row: { minHeight: 48 },
   labels: {
     flex: 1,
     flexDirection: 'row',
