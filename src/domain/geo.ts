@@ -10,7 +10,7 @@ export interface PlanarPoint {
 }
 
 const EARTH_RADIUS_M = 6_371_000;
-const RADIANS_PER_DEGREE = Math.PI / 180;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
 const METERS_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
 /** Returns false for NaN and for values outside the latitude or longitude range. */

@@ -83,7 +83,11 @@ export class AppRuntime {
   }
 
   private async loadStoredData(): Promise<void> {
-    await Promise.all([this.settingsStore.loadSettings(), this.sessionStore.loadSessions()]);
+    await Promise.all([
+      this.settingsStore.loadSettings(),
+      this.sessionStore.loadSessions(),
+      this.weather.loadReports(),
+    ]);
     await this.recorder.loadInterruptedRecording();
   }
 

@@ -1,10 +1,9 @@
 import { least, max, sum } from 'd3-array';
 
+import { RADIANS_PER_DEGREE } from '../geo';
 import type { Session, Wind } from '../session/session';
 import { isNearby, MAX_FRESH_AGE_MS } from '../weather/report-cache';
 import { listCoveringHours, type Forecast, type WindReading } from '../weather/weather-report';
-
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Returns the mean speed, the speed-weighted mean direction and the highest gust. */
 function computeMeanWind(readings: readonly WindReading[]): Wind | null {

@@ -10,7 +10,9 @@ jest.mock('expo-location', () => ({
   Accuracy: { BestForNavigation: 6 },
   ActivityType: { Fitness: 3 },
   PermissionStatus: { UNDETERMINED: 'undetermined' },
+  getCurrentPositionAsync: jest.fn(),
   getForegroundPermissionsAsync: jest.fn(),
+  getLastKnownPositionAsync: jest.fn(),
   hasServicesEnabledAsync: jest.fn(),
   hasStartedLocationUpdatesAsync: jest.fn(),
   startLocationUpdatesAsync: jest.fn(),
@@ -51,6 +53,12 @@ describe('expoLocationService', () => {
     expect(Location.stopLocationUpdatesAsync.mock.invocationCallOrder[0]).toBeLessThan(
       Location.startLocationUpdatesAsync.mock.invocationCallOrder[0],
     );
+  });
+
+  it('reads the current position without a system dialog', async () => {
+    Location.getCurrentPositionAsync.mockResolvedValue({ timestamp: 1000, coords: {} });
+    await expoLocationService.getCurrentFix();
+    expect(Location.getCurrentPositionAsync.mock.calls[0][0].mayShowUserSettingsDialog).toBe(false);
   });
 
   it('converts the locations of a task event to fixes', async () => {

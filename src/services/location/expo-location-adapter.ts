@@ -66,13 +66,17 @@ export const expoLocationService: LocationService = {
   async getCurrentFix() {
     const location =
       (await Location.getLastKnownPositionAsync({ maxAge: MAX_CACHED_FIX_AGE_MS })) ??
-      (await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced }));
+      (await Location.getCurrentPositionAsync({
+        accuracy: Location.Accuracy.Balanced,
+        // By default, Android opens its location accuracy dialog on every call.
+        mayShowUserSettingsDialog: false,
+      }));
     return convertLocation(location);
   },
 
   async watchFixes(listener) {
     const subscription = await Location.watchPositionAsync(
-      { accuracy: Location.Accuracy.BestForNavigation },
+      { accuracy: Location.Accuracy.BestForNavigation, mayShowUserSettingsDialog: false },
       (location) => listener(convertLocation(location)),
     );
     return () => subscription.remove();

@@ -69,7 +69,6 @@ export class WeatherMonitor implements BackgroundWorkflow, WindLookup {
   }));
   private readonly services: Services;
   private readonly storedReports: StoredValue<WeatherReport[]>;
-  private readonly reportsLoad: Promise<void>;
   private readonly updateMutex = new Mutex();
   private watcherCount = 0;
   private positionTime = 0;
@@ -82,9 +81,6 @@ export class WeatherMonitor implements BackgroundWorkflow, WindLookup {
       'weatherReports',
       weatherReportSchema.array(),
     );
-    // Loading starts before the runtime's own reads, because a queued watch session can be saved,
-    // and ask for its wind, as soon as the workflows start.
-    this.reportsLoad = this.loadReports();
   }
 
   startWorkflow(): Unsubscribe {
@@ -119,7 +115,7 @@ export class WeatherMonitor implements BackgroundWorkflow, WindLookup {
     return computeSessionWind(this.state.getState().reports, session);
   }
 
-  private async loadReports(): Promise<void> {
+  async loadReports(): Promise<void> {
     // An unreadable cache is equivalent to an empty one.
     const reports = await this.storedReports.readValue().catch(() => null);
     if (reports) this.state.setState({ reports });
@@ -133,7 +129,7 @@ export class WeatherMonitor implements BackgroundWorkflow, WindLookup {
   private updateWeather({ isForced }: { isForced: boolean }): Promise<void> {
     const { connectivity, weather: source } = this.services;
     return this.updateMutex.runExclusive(async () => {
-      await Promise.all([this.reportsLoad, this.updatePosition()]);
+      await this.updatePosition();
       const { position } = this.state.getState();
       if (!source || !position || !connectivity.isOnline()) return;
       if (isForced || this.isRequestDue(position)) await this.requestReport(source, position);
