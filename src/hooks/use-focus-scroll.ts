@@ -1,41 +1,34 @@
 import { useRef, type RefObject } from 'react';
-import type { LayoutChangeEvent, ScrollView } from 'react-native';
-
-import { spacing } from '@/themes/tokens';
-
-export interface FocusScrollHandlers {
-  /** For the field's container, which must be a direct child of the scroll view. */
-  onLayout: (event: LayoutChangeEvent) => void;
-  onFocusChange: (isFocused: boolean) => void;
-}
+import type { ScrollView, View } from 'react-native';
 
 export interface FocusScroll {
   scrollRef: RefObject<ScrollView | null>;
-  handleScrollViewLayout: () => void;
-  fieldHandlers: FocusScrollHandlers;
+  /** For a view that starts at the top of the scroll view and contains the field. */
+  contentRef: RefObject<View | null>;
+  /** Takes the field's container on focus, and null on blur. */
+  setFocusedField: (field: View | null) => void;
+  /** For the scroll view's `onLayout`, which runs when the keyboard shrinks it. */
+  revealFocusedField: () => void;
 }
 
 /**
- * Scrolls a focused field to the top of its scroll view, and again when the keyboard shrinks that
- * view. The platforms reveal only the caret's line of a multiline field, if anything.
+ * Scrolls a focused field to the top of its scroll view, clear of the keyboard. The platforms
+ * reveal at most the caret's line of a multiline field.
  */
 export function useFocusScroll(): FocusScroll {
   const scrollRef = useRef<ScrollView>(null);
-  const field = useRef({ offsetY: 0, isFocused: false });
+  const contentRef = useRef<View>(null);
+  const focusedField = useRef<View>(null);
 
-  const revealField = (): void => {
-    const { offsetY, isFocused } = field.current;
-    if (isFocused) scrollRef.current?.scrollTo({ y: offsetY - spacing.xs });
+  const revealFocusedField = (): void => {
+    if (!contentRef.current) return;
+    focusedField.current?.measureLayout(contentRef.current, (_x, y) =>
+      scrollRef.current?.scrollTo({ y }),
+    );
   };
-  const fieldHandlers: FocusScrollHandlers = {
-    onLayout({ nativeEvent }) {
-      field.current.offsetY = nativeEvent.layout.y;
-      revealField();
-    },
-    onFocusChange(isFocused) {
-      field.current.isFocused = isFocused;
-      revealField();
-    },
+  const setFocusedField = (field: View | null): void => {
+    focusedField.current = field;
+    revealFocusedField();
   };
-  return { scrollRef, handleScrollViewLayout: revealField, fieldHandlers };
+  return { scrollRef, contentRef, setFocusedField, revealFocusedField };
 }

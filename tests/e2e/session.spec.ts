@@ -56,6 +56,27 @@ test('dragging a chart moves one cursor across all charts and along the map', as
   }
 });
 
+test('dragging a chart does not re-render the screen', async ({ page }) => {
+  const { x, y, width } = await locatePaceChart(page);
+  // The screen looks up its session in the store on every render.
+  await page.evaluate(() => {
+    const { sessionStore } = wakelineDev.runtime;
+    const findSession = sessionStore.findSession.bind(sessionStore);
+    globalThis.lookupCount = 0;
+    sessionStore.findSession = (sessionId) => {
+      globalThis.lookupCount += 1;
+      return findSession(sessionId);
+    };
+  });
+
+  await performTouchGesture(page, (progress) => [
+    { x: x + (width * (1 + progress)) / 4, y: y + 40 },
+  ]);
+
+  await expect(page.getByText(/^at 30:00 /)).toHaveCount(3);
+  expect(await page.evaluate(() => globalThis.lookupCount)).toBe(0);
+});
+
 test('a vertical swipe on a chart scrolls and sets no cursor', async ({ page }) => {
   const { x, y } = await locatePaceChart(page);
 
@@ -105,6 +126,17 @@ test.describe('full-screen map', () => {
 
     await expect.poll(readCursorY).toBeGreaterThan(initialY + 100);
   });
+});
+
+test('focused notes stay visible when the window shrinks by a keyboard', async ({ page }) => {
+  const notes = page.getByRole('textbox', { name: 'Notes' });
+  await locatePaceChart(page);
+  await notes.evaluate((element) => element.scrollIntoView({ block: 'end' }));
+  await notes.click();
+
+  await page.setViewportSize({ width: 390, height: 300 });
+
+  await expect(notes).toBeInViewport({ ratio: 1 });
 });
 
 test('Export GPX downloads every point', async ({ app }) => {

@@ -15,7 +15,7 @@ import type { Flag } from '@/domain/session/session';
 import { formatFlagLabel } from '@/domain/session/session-labels';
 import { applyOpacity } from '@/themes/theme';
 import { useTheme } from '@/themes/theme-context';
-import { radii, spacing } from '@/themes/tokens';
+import { spacing } from '@/themes/tokens';
 
 const POLE_WIDTH = 1.5;
 

@@ -1,11 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/TextField';
 import { MAX_NOTES_LENGTH } from '@/domain/session/session';
 import { useCompactLayout } from '@/hooks/use-compact-layout';
-import type { FocusScrollHandlers } from '@/hooks/use-focus-scroll';
 import type { NotesDraft } from '@/hooks/use-notes-draft';
 import { STORAGE_ERROR_MESSAGE } from '@/hooks/use-toast';
 import { spacing } from '@/themes/tokens';
@@ -15,19 +14,20 @@ const MAX_FOCUSED_HEIGHTS = { regular: 190, short: 104 };
 
 interface NotesFieldProps {
   draft: NotesDraft;
-  scrollHandlers: FocusScrollHandlers;
+  onFocusChange: (focusedField: View | null) => void;
 }
 
-export function NotesField({ draft, scrollHandlers }: NotesFieldProps): ReactNode {
+export function NotesField({ draft, onFocusChange }: NotesFieldProps): ReactNode {
+  const containerRef = useRef<View>(null);
   const [isFocused, setIsFocused] = useState(false);
   const maxHeight = MAX_FOCUSED_HEIGHTS[useCompactLayout().isShort ? 'short' : 'regular'];
   const handleFocusChange = (hasFocus: boolean): void => {
     setIsFocused(hasFocus);
-    scrollHandlers.onFocusChange(hasFocus);
+    onFocusChange(hasFocus ? containerRef.current : null);
     if (!hasFocus) draft.saveText();
   };
   return (
-    <View onLayout={scrollHandlers.onLayout} style={styles.container}>
+    <View ref={containerRef} collapsable={false} style={styles.container}>
       <TextField
         multiline
         label="Notes"

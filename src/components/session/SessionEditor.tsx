@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
+import type { View } from 'react-native';
 
 import { SessionConnections } from '@/components/connections/SessionConnections';
 import type { SessionSeries } from '@/domain/series/series';
 import type { Session } from '@/domain/session/session';
-import type { FocusScrollHandlers } from '@/hooks/use-focus-scroll';
 import { useNotesDraft } from '@/hooks/use-notes-draft';
 
 import { ExportGpxButton } from './ExportGpxButton';
@@ -14,19 +14,15 @@ interface SessionEditorProps {
   session: Session;
   /** Absent while the series are loading or unreadable. */
   series?: SessionSeries;
-  notesScrollHandlers: FocusScrollHandlers;
+  onFocusChange: (focusedField: View | null) => void;
 }
 
 /** The fields and actions below the charts. Typing re-renders only this part of the screen. */
-export function SessionEditor({
-  session,
-  series,
-  notesScrollHandlers,
-}: SessionEditorProps): ReactNode {
+export function SessionEditor({ session, series, onFocusChange }: SessionEditorProps): ReactNode {
   const notesDraft = useNotesDraft(session);
   return (
     <>
-      <NotesField draft={notesDraft} scrollHandlers={notesScrollHandlers} />
+      <NotesField draft={notesDraft} onFocusChange={onFocusChange} />
       <PaddleTypeEditor session={session} cadence={series?.cadence} />
       <SessionConnections session={session} />
       <ExportGpxButton session={{ ...session, notes: notesDraft.text }} series={series} />

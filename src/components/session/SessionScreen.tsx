@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
@@ -10,6 +11,7 @@ import { formatSessionStart, formatSessionTitle } from '@/domain/session/session
 import { useFocusScroll } from '@/hooks/use-focus-scroll';
 import { useSessionAnalysis } from '@/hooks/use-session-analysis';
 import { useSession } from '@/hooks/use-sessions';
+import { spacing } from '@/themes/tokens';
 
 import { DeleteSessionDialog } from './DeleteSessionDialog';
 import { SessionContent } from './SessionContent';
@@ -33,7 +35,7 @@ interface SessionViewProps extends Omit<SessionScreenProps, 'sessionId'> {
 
 function SessionView({ session, footer, onConfirmDelete, onDeleted }: SessionViewProps): ReactNode {
   const [result, retryLoad] = useSessionAnalysis(session);
-  const { scrollRef, handleScrollViewLayout, fieldHandlers } = useFocusScroll();
+  const { scrollRef, contentRef, setFocusedField, revealFocusedField } = useFocusScroll();
   const [openModal, setOpenModal] = useState<'share' | 'delete' | null>(null);
   const closeModal = (): void => setOpenModal(null);
 
@@ -56,21 +58,23 @@ function SessionView({ session, footer, onConfirmDelete, onDeleted }: SessionVie
       }
       footer={footer}
       scrollRef={scrollRef}
-      onLayout={handleScrollViewLayout}
+      onLayout={revealFocusedField}
     >
       <Stack.Screen options={SCREEN_OPTIONS} />
-      <SessionContent session={session} result={result} onRetry={retryLoad} />
-      <SessionEditor
-        session={session}
-        series={result.analysis?.series}
-        notesScrollHandlers={fieldHandlers}
-      />
-      <Button
-        variant="dangerText"
-        icon="trash-can-outline"
-        label="Delete"
-        onPress={() => setOpenModal('delete')}
-      />
+      <View ref={contentRef} collapsable={false} style={styles.content}>
+        <SessionContent session={session} result={result} onRetry={retryLoad} />
+        <SessionEditor
+          session={session}
+          series={result.analysis?.series}
+          onFocusChange={setFocusedField}
+        />
+        <Button
+          variant="dangerText"
+          icon="trash-can-outline"
+          label="Delete"
+          onPress={() => setOpenModal('delete')}
+        />
+      </View>
       {openModal === 'share' && (
         <SharePreview
           session={session}
@@ -104,3 +108,7 @@ export function SessionScreen({ sessionId, ...viewProps }: SessionScreenProps): 
     />
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md },
+});

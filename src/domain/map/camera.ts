@@ -5,7 +5,7 @@ import type { Size, Viewport } from './viewport';
 // Gestures call the worklets in this file on the UI thread.
 
 /** Closer than this, the map would show only GPS noise. */
-export const MIN_METERS_PER_PIXEL = 0.1;
+const MIN_METERS_PER_PIXEL = 0.1;
 /** During a gesture, the map is redrawn when its drawing is scaled or moved beyond these limits. */
 const MAX_DRAWING_SCALE = 1.25;
 const MAX_DRAWING_OFFSET_PX = 40;
