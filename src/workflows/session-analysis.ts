@@ -1,4 +1,9 @@
-import { buildPaceRuns, buildSensorRuns, listPauses } from '@/domain/charts/chart-runs';
+import {
+  buildPaceRuns,
+  buildSensorRuns,
+  listPauses,
+  type ChartRun,
+} from '@/domain/charts/chart-runs';
 import { buildChartSeries, type ChartSeries } from '@/domain/charts/chart-series';
 import { buildTimeline, type Timeline } from '@/domain/charts/timeline';
 import { buildRouteGeometry } from '@/domain/map/route-geometry';
@@ -63,13 +68,12 @@ export async function analyzeSession(
   const route = geometry && buildSessionRoute(points, geometry, timeline.cursorTimes);
 
   const pauses = listPauses(points);
-  const paceRuns = await runStep(() => buildPaceRuns(points, profile));
-  const cadenceRuns = await runStep(() => buildSensorRuns(cadence, ({ spm }) => spm, pauses));
-  const heartRateRuns = await runStep(() => buildSensorRuns(heartRate, ({ bpm }) => bpm, pauses));
-  const charts = await runStep(() => ({
-    pace: buildChartSeries(paceRuns, timeline),
-    cadence: buildChartSeries(cadenceRuns, timeline),
-    heartRate: buildChartSeries(heartRateRuns, timeline),
-  }));
+  const buildChart = (buildRuns: () => ChartRun[]): Promise<ChartSeries | null> =>
+    runStep(() => buildChartSeries(buildRuns(), timeline));
+  const charts = {
+    pace: await buildChart(() => buildPaceRuns(points, profile)),
+    cadence: await buildChart(() => buildSensorRuns(cadence, ({ spm }) => spm, pauses)),
+    heartRate: await buildChart(() => buildSensorRuns(heartRate, ({ bpm }) => bpm, pauses)),
+  };
   return { series, profile, bands, timeline, route, charts };
 }
