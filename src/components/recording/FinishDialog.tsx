@@ -2,18 +2,55 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
+import type { RecordingSnapshot } from '@/domain/recording/recording';
+import { hasRoute, isShortRecording } from '@/domain/recording/recording-status';
 
-export function FinishDialog({
-  onSave,
-  onClose,
-}: {
+interface FinishDialogProps {
+  recording: RecordingSnapshot;
+  endTime: number;
   onSave: () => void;
+  onDiscard: () => void;
   onClose: () => void;
-}): ReactNode {
+}
+
+/**
+ * Offers Discard only while the recording is short, so a prompt left open cannot discard a long
+ * paddle. Both variants share one Dialog, because iOS cannot replace a Modal within one render.
+ */
+export function FinishDialog({
+  recording,
+  endTime,
+  onSave,
+  onDiscard,
+  onClose,
+}: FinishDialogProps): ReactNode {
   const handleSave = (): void => {
     onClose();
     onSave();
   };
+  const handleDiscard = (): void => {
+    onClose();
+    onDiscard();
+  };
+
+  if (isShortRecording(recording, endTime)) {
+    const message = hasRoute(recording)
+      ? 'It lasted less than a minute.'
+      : 'GPS did not record a route for it.';
+    return (
+      <Dialog
+        icon="timer-sand"
+        tone="warning"
+        title="Discard this paddle?"
+        message={message}
+        onDismiss={onClose}
+      >
+        <Button variant="danger" label="Discard" onPress={handleDiscard} />
+        <Button variant="secondary" label="Keep" onPress={handleSave} />
+        <Button variant="text" label="Go back" onPress={onClose} />
+      </Dialog>
+    );
+  }
   return (
     <Dialog
       icon="flag-checkered"

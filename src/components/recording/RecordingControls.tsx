@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import type { RecordingSnapshot } from '@/domain/recording/recording';
 import type { RecordingFlag } from '@/domain/recording/recording-header';
-import { isShortRecording } from '@/domain/recording/recording-status';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useCompactLayout } from '@/hooks/use-compact-layout';
 import { useRecordingCompletion } from '@/hooks/use-recording-completion';
@@ -12,7 +11,6 @@ import { useRuntime } from '@/hooks/use-runtime';
 import { FinishDialog } from './FinishDialog';
 import { FlagLabelDialog } from './FlagLabelDialog';
 import { RoundControl } from './RoundControl';
-import { ShortSessionDialog } from './ShortSessionDialog';
 
 export function RecordingControls({
   recording,
@@ -36,9 +34,6 @@ export function RecordingControls({
     () => (isPaused ? recorder.resumeRecording() : recorder.pauseRecording()),
     'This paddle has already finished.',
   );
-  const closeFinishPrompt = (): void => setIsFinishRequested(false);
-  // Derived on each render, so that a prompt left open stops offering Discard as the paddle grows.
-  const offersDiscard = isFinishRequested && isShortRecording(recording, now);
 
   return (
     <View style={styles.controls}>
@@ -60,15 +55,13 @@ export function RecordingControls({
       />
 
       {droppedFlag && <FlagLabelDialog flag={droppedFlag} onClose={() => setDroppedFlag(null)} />}
-      {isFinishRequested && !offersDiscard && (
-        <FinishDialog onSave={saveRecording} onClose={closeFinishPrompt} />
-      )}
-      {offersDiscard && (
-        <ShortSessionDialog
+      {isFinishRequested && (
+        <FinishDialog
           recording={recording}
-          onKeep={saveRecording}
+          endTime={now}
+          onSave={saveRecording}
           onDiscard={discardRecording}
-          onClose={closeFinishPrompt}
+          onClose={() => setIsFinishRequested(false)}
         />
       )}
     </View>

@@ -19,7 +19,7 @@ import { useRuntime } from '@/hooks/use-runtime';
 import { useSettings } from '@/hooks/use-settings';
 import { spacing } from '@/themes/tokens';
 
-import { ShortSessionDialog } from './ShortSessionDialog';
+import { FinishDialog } from './FinishDialog';
 
 /** Offers Resume or Save for a recording from an earlier process. Leaving it deletes nothing. */
 export function RecoveryView({ recording }: { recording: RecordingSnapshot }): ReactNode {
@@ -94,10 +94,11 @@ export function RecoveryView({ recording }: { recording: RecordingSnapshot }): R
           />
         </View>
       </Surface>
-      {isSaveRequested && isShort && (
-        <ShortSessionDialog
+      {isSaveRequested && (
+        <FinishDialog
           recording={recording}
-          onKeep={saveRecording}
+          endTime={lastEventTime}
+          onSave={saveRecording}
           onDiscard={discardRecording}
           onClose={() => setIsSaveRequested(false)}
         />

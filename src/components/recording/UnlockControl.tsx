@@ -1,7 +1,12 @@
 import { usePreventRemove } from 'expo-router/react-navigation';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  ReduceMotion,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
@@ -11,6 +16,8 @@ import { useTheme } from '@/themes/theme-context';
 import { durationsMs, radii, spacing } from '@/themes/tokens';
 
 const HOLD_DURATION_MS = 1200;
+/** The fill shows how long to hold, so Reduce Motion must not skip it. */
+const HOLD_TIMING = { duration: HOLD_DURATION_MS, reduceMotion: ReduceMotion.Never };
 
 /** Replaces the controls while touches are locked. It also blocks Android's back button. */
 export function UnlockControl({ onUnlock }: { onUnlock: () => void }): ReactNode {
@@ -30,9 +37,10 @@ export function UnlockControl({ onUnlock }: { onUnlock: () => void }): ReactNode
       role="button"
       accessibilityActions={[{ name: 'activate' }]}
       onAccessibilityAction={handleUnlock}
+      onAccessibilityTap={handleUnlock}
       delayLongPress={HOLD_DURATION_MS}
       onLongPress={handleUnlock}
-      onPressIn={() => progress.set(withTiming(1, { duration: HOLD_DURATION_MS }))}
+      onPressIn={() => progress.set(withTiming(1, HOLD_TIMING))}
       onPressOut={() => progress.set(withTiming(0, { duration: durationsMs.short }))}
       style={[styles.control, { backgroundColor: colors.control, borderColor: colors.accent }]}
     >

@@ -2,6 +2,7 @@ import { getCompassPoint } from '../compass';
 import { computeBearingDeg, computeDistanceM, type Coordinate } from '../geo';
 import type { TrackPoint } from '../series/series';
 import type { DistanceUnit } from '../settings';
+import { findFirstRoutePoint } from '../track/segments';
 import { formatDistance, formatShortDistance, joinQuantity } from '../units';
 
 /** Within this distance, GPS error makes the direction meaningless. */
@@ -19,10 +20,7 @@ export function computeLaunchVector(
   points: readonly TrackPoint[],
   position: Coordinate,
 ): LaunchVector | null {
-  // A first point that is alone in its segment is a position error.
-  const launch = points.find(
-    (point, index) => point.segmentIndex === points.at(index + 1)?.segmentIndex,
-  );
+  const launch = findFirstRoutePoint(points);
   if (!launch) return null;
   const distanceM = computeDistanceM(position, launch);
   return distanceM < AT_LAUNCH_RADIUS_M

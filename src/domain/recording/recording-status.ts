@@ -1,4 +1,4 @@
-import { dropSinglePointSegments } from '../track/segments';
+import { findFirstRoutePoint } from '../track/segments';
 import { classifyGpsSignal } from './gps-signal';
 import type { RecordingSnapshot } from './recording';
 
@@ -25,7 +25,7 @@ export function computeElapsedSec({ startTime }: { startTime: number }, now: num
 
 /** Returns whether at least 2 points would be saved. */
 export function hasRoute({ points }: RecordingSnapshot): boolean {
-  return dropSinglePointSegments(points).length > 0;
+  return findFirstRoutePoint(points) !== undefined;
 }
 
 /** Returns whether ending the recording at `endTime` prompts the user to discard it. */

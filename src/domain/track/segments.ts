@@ -17,6 +17,11 @@ export function splitIntoSegments(points: readonly TrackPoint[]): TrackPoint[][]
   return segments;
 }
 
+/** Returns the first point that `dropSinglePointSegments` keeps, without copying the track. */
+export function findFirstRoutePoint(points: readonly TrackPoint[]): TrackPoint | undefined {
+  return points.find((point, index) => point.segmentIndex === points.at(index + 1)?.segmentIndex);
+}
+
 /** A segment of one point is a position error or a fix from a vehicle. */
 export function dropSinglePointSegments(points: readonly TrackPoint[]): TrackPoint[] {
   return splitIntoSegments(points)
