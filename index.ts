@@ -17,6 +17,7 @@ import { expoLocationService } from '@/services/location/expo-location-adapter';
 import { expoNotifications } from '@/services/notifications/expo-notifications-adapter';
 import { expoScreenWakeLock } from '@/services/screen-wake-lock/expo-keep-awake-adapter';
 import { expoSpeech } from '@/services/speech/expo-speech-adapter';
+import { nativeSystemAppearance } from '@/services/system-appearance/native-appearance-adapter';
 import { nativeTextSharing } from '@/services/text-sharing/native-share-adapter';
 import { nativeWatchLink } from '@/services/watch-link/native-watch-link-adapter';
 
@@ -37,6 +38,7 @@ registerApp({
   screenWakeLock: expoScreenWakeLock,
   speech: expoSpeech,
   storage: AsyncStorage,
+  systemAppearance: nativeSystemAppearance,
   textSharing: nativeTextSharing,
   watchLink: nativeWatchLink,
 });

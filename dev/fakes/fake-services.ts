@@ -18,6 +18,7 @@ import { createFakeNotifications, type FakeNotifications } from './fake-notifica
 import { createFakeScreenWakeLock, type FakeScreenWakeLock } from './fake-screen-wake-lock';
 import { createFakeSpeech, type FakeSpeech } from './fake-speech';
 import { createFakeStorage, type FakeStorage } from './fake-storage';
+import { createFakeSystemAppearance, type FakeSystemAppearance } from './fake-system-appearance';
 import { createFakeTextSharing, type FakeTextSharing } from './fake-text-sharing';
 import { createFakeWatchLink, type FakeWatchLink } from './fake-watch-link';
 import { createFakeWeatherSource, type FakeWeatherSource } from './fake-weather-source';
@@ -40,6 +41,7 @@ export interface FakeServices extends Services {
   screenWakeLock: FakeScreenWakeLock;
   speech: FakeSpeech;
   storage: FakeStorage;
+  systemAppearance: FakeSystemAppearance;
   textSharing: FakeTextSharing;
   watchLink: FakeWatchLink;
   weather: FakeWeatherSource;
@@ -65,6 +67,7 @@ export function createFakeServices(clock: Clock): FakeServices {
     screenWakeLock: createFakeScreenWakeLock(),
     speech: createFakeSpeech(),
     storage: createFakeStorage(),
+    systemAppearance: createFakeSystemAppearance(),
     textSharing: createFakeTextSharing(),
     watchLink: createFakeWatchLink(),
     weather: createFakeWeatherSource(environment),

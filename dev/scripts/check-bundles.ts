@@ -11,6 +11,8 @@ const ALLOWED_FONT_NAMES = [
   'Manrope_500Medium',
   'Manrope_700Bold',
   'MaterialCommunityIcons',
+  // expo-router imports this one on Android, and has no option to leave it out.
+  'MaterialSymbols_400Regular',
 ];
 
 const sourceMapSchema = z.object({ sources: z.array(z.string()) });

@@ -84,6 +84,9 @@ export function createSwitchableLocation(
       real.setTrackingHandler(handler);
     },
     startTracking: () => selectSource().startTracking(),
-    stopTracking: () => selectSource().stopTracking(),
+    async stopTracking() {
+      // The source may have changed since tracking started.
+      await Promise.all([simulated.stopTracking(), real.stopTracking()]);
+    },
   };
 }

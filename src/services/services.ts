@@ -16,6 +16,7 @@ import type { LocationService } from './location/location-service';
 import type { Notifications } from './notifications/notifications';
 import type { ScreenWakeLock } from './screen-wake-lock/screen-wake-lock';
 import type { Speech } from './speech/speech';
+import type { SystemAppearance } from './system-appearance/system-appearance';
 import type { TextSharing } from './text-sharing/text-sharing';
 import type { WatchLink } from './watch-link/watch-link';
 import type { WeatherSource } from './weather/weather-source';
@@ -45,6 +46,7 @@ export interface Services extends CloudServices {
   screenWakeLock: ScreenWakeLock;
   speech: Speech;
   storage: KeyValueStorage;
+  systemAppearance: SystemAppearance;
   textSharing: TextSharing;
   watchLink: WatchLink;
 }

@@ -87,6 +87,12 @@ describe('Settings', () => {
     expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({ color: '#06101C' });
   });
 
+  it('applies the theme to system dialogs', async () => {
+    const { services } = await renderApp({ path: '/settings' });
+    await pressControl('radio', 'Light');
+    expect(services.systemAppearance.appearance).toBe('light');
+  });
+
   it('reports a failed write and shows the stored value again', async () => {
     const { services } = await renderApp({ path: '/settings' });
     services.storage.isFull = true;

@@ -21,6 +21,11 @@ export function AppProviders({
   const scheme = appearance === 'system' ? systemScheme : appearance;
   const theme = scheme === 'light' ? lightTheme : darkTheme;
 
+  useEffect(
+    () => runtime.services.systemAppearance.setAppearance(appearance),
+    [runtime, appearance],
+  );
+
   useEffect(() => {
     // The native root view is visible during screen transitions and behind the keyboard.
     void setBackgroundColorAsync(theme.colors.background);

@@ -19,6 +19,9 @@ import { SessionRow } from './SessionRow';
 import { SWIPE_OPEN_OFFSET, SwipeDeleteAction } from './SwipeDeleteAction';
 import { WeekCard } from './WeekCard';
 
+/** The library's default of 2 turns a slightly unsteady tap into a swipe. */
+const SWIPE_THRESHOLD_PX = 10;
+
 function MonthHeader({
   month,
   sessions,
@@ -83,6 +86,7 @@ export function SessionList({ sessions }: { sessions: readonly Session[] }): Rea
           />
         )}
         disableRightSwipe
+        directionalDistanceChangeThreshold={SWIPE_THRESHOLD_PX}
         rightOpenValue={SWIPE_OPEN_OFFSET}
         closeOnRowPress={false}
         swipeGestureBegan={() => (swipeState.current = 'moving')}

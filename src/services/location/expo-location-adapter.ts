@@ -8,6 +8,7 @@ import type { LocationFix } from '@/domain/series/series';
 import type { LocationAccess, LocationService } from './location-service';
 
 const TRACKING_TASK_NAME = 'wakeline-recording';
+const ANDROID_BATCH_INTERVAL_MS = 5000;
 const MAX_CACHED_FIX_AGE_MS = 5 * 60_000;
 
 const TRACKING_OPTIONS: Location.LocationTaskOptions = {
@@ -16,6 +17,9 @@ const TRACKING_OPTIONS: Location.LocationTaskOptions = {
   activityType: Location.ActivityType.Fitness,
   // The native default is true, and iOS does not resume paused updates in the background.
   pausesUpdatesAutomatically: false,
+  // Android runs one job for each delivery, and from version 16 those jobs have a daily quota.
+  // Deferral applies only in the background and keeps every fix.
+  deferredUpdatesInterval: Platform.OS === 'android' ? ANDROID_BATCH_INTERVAL_MS : 0,
   showsBackgroundLocationIndicator: true,
   foregroundService: {
     notificationTitle: 'Recording your paddle',

@@ -1,0 +1,8 @@
+import { Appearance } from 'react-native';
+
+import type { SystemAppearance } from './system-appearance';
+
+export const nativeSystemAppearance: SystemAppearance = {
+  setAppearance: (appearance) =>
+    Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
+};
