@@ -4,13 +4,14 @@ import { range, sum } from 'd3-array';
 
 import type { PushPlan, ServerWrite } from '@/domain/sync/server-merge';
 
+import { encodeChunkDocument, type ChunkDocument } from './chunk-documents';
 import {
   buildChunkPath,
   buildSessionPath,
   buildUserPath,
   DOCUMENT_FORMAT_VERSION,
 } from './documents';
-import type { ChunkDocument, SessionDocument, UserDocument } from './documents';
+import type { SessionDocument, UserDocument } from './documents';
 
 export interface DocumentWrite {
   path: string;
@@ -43,7 +44,7 @@ function listSessionWrites(
     .filter((chunkIndex) => document.chunkHashes[chunkIndex] !== storedHashes[chunkIndex])
     .map((chunkIndex) => ({
       path: buildChunkPath(uid, record.id, chunkIndex),
-      fields: chunkIndex < texts.length ? { text: texts[chunkIndex] } : null,
+      fields: chunkIndex < texts.length ? encodeChunkDocument(texts[chunkIndex]) : null,
     }));
   return [{ path, fields: document }, ...chunkWrites];
 }

@@ -17,11 +17,8 @@ const sessionDocumentSchema = serverRecordSchema.extend({
   seriesSize: z.int().nonnegative(),
 });
 
-export const chunkDocumentSchema = z.object({ text: z.string() });
-
 export type UserDocument = z.infer<typeof userDocumentSchema>;
 export type SessionDocument = z.infer<typeof sessionDocumentSchema>;
-export type ChunkDocument = z.infer<typeof chunkDocumentSchema>;
 
 export function buildUserPath(uid: string): string {
   return `users/${uid}`;

@@ -1,6 +1,5 @@
 import { range } from 'd3-array';
 import type { Query, Transaction } from 'firebase-admin/firestore';
-import * as logger from 'firebase-functions/logger';
 
 import {
   changeTimeSchema,
@@ -12,10 +11,10 @@ import type { PullResponse, SessionEntry } from '@/domain/sync/protocol';
 import { countChunks } from '@/domain/sync/synced-record';
 
 import { firestore } from '../firebase-admin';
+import { decodeChunkDocument } from './chunk-documents';
 import {
   buildChunkPath,
   buildSessionCollectionPath,
-  chunkDocumentSchema,
   parseSessionDocument,
   type SessionDocument,
 } from './documents';
@@ -32,7 +31,7 @@ function measureDocument(document: SessionDocument | null): number {
   return measureEntry({ record: document.record, chunks: [] }) + document.seriesSize;
 }
 
-/** Returns null when a chunk is missing, so that the session blocks no other. */
+/** Returns null when a chunk is unreadable, so that the session blocks no other. */
 async function readEntry(
   transaction: Transaction,
   uid: string,
@@ -42,12 +41,8 @@ async function readEntry(
     firestore.doc(buildChunkPath(uid, record.id, chunkIndex)),
   );
   const snapshots = references.length > 0 ? await transaction.getAll(...references) : [];
-  const chunks = snapshots.flatMap(
-    (snapshot) => chunkDocumentSchema.safeParse(snapshot.data()).data?.text ?? [],
-  );
-  if (chunks.length === references.length) return { record, chunks };
-  logger.error(`A chunk of session ${record.id} of uid ${uid} is missing or invalid`);
-  return null;
+  const chunks = snapshots.map(decodeChunkDocument);
+  return chunks.every((chunk) => chunk !== null) ? { record, chunks } : null;
 }
 
 async function readPage(
