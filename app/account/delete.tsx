@@ -15,10 +15,37 @@ import { useSessions } from '@/hooks/use-sessions';
 import { useToast } from '@/hooks/use-toast';
 import { deleteAccountSchema } from '@/workflows/account/credential-schemas';
 
+function DeletionConsequences(): ReactNode {
+  const { user } = useAccountState();
+  const sessionCount = useSessions().length;
+  return (
+    <>
+      <FormIntroduction
+        illustration={<IconBadge icon="account-remove-outline" tone="danger" size={80} />}
+        title="This can’t be undone"
+        message={`Enter your password to delete ${user?.email ?? 'your account'}.`}
+      />
+      <ListGroup>
+        <ListItem
+          icon="cloud-remove-outline"
+          tone="danger"
+          title="Erased from the cloud"
+          subtitle="Your backup and your fitness network connection"
+        />
+        <ListItem
+          icon="cellphone-check"
+          tone="success"
+          title="Kept on this phone"
+          subtitle={`${formatCount(sessionCount, 'paddle')}, linked to no account`}
+        />
+      </ListGroup>
+    </>
+  );
+}
+
 export default function DeleteAccountRoute(): ReactNode {
   const { account } = useRuntime();
-  const { status, user } = useAccountState();
-  const sessionCount = useSessions().length;
+  const { status } = useAccountState();
   const showToast = useToast();
   const form = useAccountForm({
     schema: deleteAccountSchema,
@@ -40,26 +67,8 @@ export default function DeleteAccountRoute(): ReactNode {
       form={form}
       submitLabel="Delete my account"
       submitVariant="danger"
+      introduction={<DeletionConsequences />}
     >
-      <FormIntroduction
-        illustration={<IconBadge icon="account-remove-outline" tone="danger" size={80} />}
-        title="This can’t be undone"
-        message={`Enter your password to delete ${user?.email ?? 'your account'}.`}
-      />
-      <ListGroup>
-        <ListItem
-          icon="cloud-remove-outline"
-          tone="danger"
-          title="Erased from the cloud"
-          subtitle="Your backup and your fitness network connection"
-        />
-        <ListItem
-          icon="cellphone-check"
-          tone="success"
-          title="Kept on this phone"
-          subtitle={`${formatCount(sessionCount, 'paddle')}, for the next account that signs in here`}
-        />
-      </ListGroup>
       <PasswordField
         control={form.control}
         name="password"

@@ -38,7 +38,7 @@ export default function ResetPasswordRoute(): ReactNode {
           icon="email-check-outline"
           tone="success"
           title="Check your email"
-          message={`If ${recipientEmail} has an account, a link to choose a new password is on its way.`}
+          message={`If ${recipientEmail} has an account, we’ve sent it a link to choose a new password.`}
         >
           <Button label="Done" onPress={navigateBack} />
           <Button variant="text" label="Didn’t get it?" onPress={() => setRecipientEmail(null)} />
@@ -47,12 +47,18 @@ export default function ResetPasswordRoute(): ReactNode {
     );
   }
   return (
-    <AccountFormScreen title={TITLE} form={form} submitLabel="Send link">
-      <FormIntroduction
-        illustration={<IconBadge icon="lock-reset" size={80} />}
-        title="Need a new password?"
-        message="We’ll email you a link to choose one. If it doesn’t arrive, check your spam."
-      />
+    <AccountFormScreen
+      title={TITLE}
+      form={form}
+      submitLabel="Send link"
+      introduction={
+        <FormIntroduction
+          illustration={<IconBadge icon="lock-reset" size={80} />}
+          title="Need a new password?"
+          message="We’ll email you a link to choose one. If it doesn’t arrive, check your spam."
+        />
+      }
+    >
       <EmailField
         control={form.control}
         name="email"

@@ -15,6 +15,22 @@ import { FormIntroduction } from './FormIntroduction';
 import { SyncIllustration } from './SyncIllustration';
 import { useAccountForm } from './use-account-form';
 
+function SignInIntroduction({ isExpired }: { isExpired: boolean }): ReactNode {
+  return isExpired ? (
+    <FormIntroduction
+      illustration={<IconBadge icon="account-lock-outline" tone="warning" size={80} />}
+      title="Sign in again"
+      message="Sync is paused until you do. Your paddles are safe on this phone."
+    />
+  ) : (
+    <FormIntroduction
+      illustration={<SyncIllustration />}
+      title="Keep every paddle"
+      message="Sign in to back up your history and see it on all your phones."
+    />
+  );
+}
+
 /** `expiredEmail` is the address of a sign-in that has ended by itself. */
 export function SignInScreen({ expiredEmail }: { expiredEmail?: string }): ReactNode {
   const { account } = useRuntime();
@@ -29,20 +45,12 @@ export function SignInScreen({ expiredEmail }: { expiredEmail?: string }): React
   const isExpired = expiredEmail !== undefined;
 
   return (
-    <AccountFormScreen title="Account" form={form} submitLabel="Sign in">
-      {isExpired ? (
-        <FormIntroduction
-          illustration={<IconBadge icon="account-lock-outline" tone="warning" size={80} />}
-          title="Sign in again"
-          message="Sync is paused until you do. Your paddles are safe on this phone."
-        />
-      ) : (
-        <FormIntroduction
-          illustration={<SyncIllustration />}
-          title="Keep every paddle"
-          message="Sign in to back up your history and see it on all your phones."
-        />
-      )}
+    <AccountFormScreen
+      title="Account"
+      form={form}
+      submitLabel="Sign in"
+      introduction={<SignInIntroduction isExpired={isExpired} />}
+    >
       <EmailField
         control={form.control}
         name="email"

@@ -23,8 +23,8 @@ export const SYNC_STATUS_APPEARANCE: Record<SyncStatus['kind'], { icon: IconName
 };
 
 const FAILURE_DETAILS = {
-  unreachable: 'Can’t reach Wakeline. Your paddles are safe on this phone.',
-  server: 'A problem on our side. Your paddles are safe on this phone.',
+  unreachable: 'Can’t reach Wakeline. Your paddles are safe here.',
+  server: 'A problem on our side. Your paddles are safe here.',
   storage: 'Free up some space on this phone, then try again.',
 };
 
