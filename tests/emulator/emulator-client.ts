@@ -1,19 +1,24 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as waitForTimeout } from 'node:timers/promises';
 
 import { deleteApp, getApps, initializeApp } from 'firebase/app';
-import { connectAuthEmulator, createUserWithEmailAndPassword, getAuth } from 'firebase/auth';
-import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
+import { createUserWithEmailAndPassword, getAuth } from 'firebase/auth';
+import { getFunctions } from 'firebase/functions';
 
-export const PROJECT_ID = 'demo-wakeline';
+import { connectEmulators, EMULATOR_OPTIONS } from '@dev/emulators/emulator-connection';
+
+// Otherwise the Admin SDK, when a test loads it, looks for a Google Cloud metadata server.
+process.env.METADATA_SERVER_DETECTION = 'none';
+
+export const PROJECT_ID = EMULATOR_OPTIONS.projectId;
+const SOCKET_CLOSE_DELAY_MS = 20;
 
 /** Returns a signed-out FirebaseClient with its own Auth state, as one phone has. */
 export function createEmulatorClient() {
-  const app = initializeApp({ projectId: PROJECT_ID, apiKey: 'emulator' }, randomUUID());
-  const auth = getAuth(app);
-  connectAuthEmulator(auth, 'http://127.0.0.1:9099', { disableWarnings: true });
-  const functions = getFunctions(app);
-  connectFunctionsEmulator(functions, '127.0.0.1', 5001);
-  return { auth, functions };
+  const app = initializeApp(EMULATOR_OPTIONS, randomUUID());
+  const client = { auth: getAuth(app), functions: getFunctions(app) };
+  connectEmulators(client, '127.0.0.1');
+  return client;
 }
 
 export function createCredentials() {
@@ -26,5 +31,10 @@ export async function createSignedInClient() {
   const { user } = await createUserWithEmailAndPassword(client.auth, email, password);
   return { ...client, uid: user.uid, email, password };
 }
+
+// The emulators close a connection that is idle for 5 s. After synchronous work that long, such as
+// loading a test file, fetch would reuse the closed socket unless the event loop runs first.
+beforeAll(() => waitForTimeout(SOCKET_CLOSE_DELAY_MS));
+beforeEach(() => waitForTimeout(SOCKET_CLOSE_DELAY_MS));
 
 afterAll(() => Promise.all(getApps().map(deleteApp)));
