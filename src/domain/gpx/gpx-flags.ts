@@ -2,6 +2,7 @@ import { least } from 'd3-array';
 import { v5 as deriveUuid } from 'uuid';
 
 import { computeDistanceM, isValidCoordinate } from '../geo';
+import { sampleByStride } from '../sampling';
 import { quantizeValue, STEPS_PER_DEGREE, type TrackPoint } from '../series/series';
 import { MAX_FLAG_COUNT, MAX_FLAG_LABEL_LENGTH, type Flag } from '../session/session';
 import { truncateText } from '../text';
@@ -23,8 +24,7 @@ export function buildFlags(
 ): Flag[] {
   const minTime = points[0].t - MAX_TIME_MARGIN_MS;
   const maxTime = points[points.length - 1].t + MAX_TIME_MARGIN_MS;
-  const stride = Math.ceil(points.length / MAX_SEARCH_POINT_COUNT);
-  const searchPoints = points.filter((_, index) => index % stride === 0);
+  const searchPoints = sampleByStride(points, Math.ceil(points.length / MAX_SEARCH_POINT_COUNT));
 
   const findFlagTime = (waypoint: GpxWaypoint): number => {
     if (waypoint.t >= minTime && waypoint.t <= maxTime) return waypoint.t;

@@ -2,6 +2,7 @@ import { pairs, sum } from 'd3-array';
 import simplify from 'simplify-js';
 
 import type { PlanarPoint } from '../geo';
+import { sampleByStride } from '../sampling';
 import type { Bounds } from './viewport';
 
 export interface Polyline {
@@ -39,6 +40,24 @@ export function simplifyPolylines<Line extends Polyline>(
   }));
   if (countVertices(simplified) <= maxVertexCount) return simplified;
   return simplifyPolylines(simplified, toleranceM * 2, maxVertexCount);
+}
+
+/**
+ * Simplifies evenly sampled `lines` by `toleranceM`. When more than `maxVertexCount` vertices remain,
+ * as for many laps, it keeps every nth vertex instead, which distorts less than a larger tolerance.
+ */
+export function resamplePolylines<Line extends Polyline>(
+  lines: readonly Line[],
+  toleranceM: number,
+  maxVertexCount: number,
+): Line[] {
+  const simplified = simplifyPolylines(lines, toleranceM, Infinity);
+  if (countVertices(simplified) <= maxVertexCount) return simplified;
+
+  // Every line keeps both of its ends, and the ends take at most half of the vertices.
+  const keptLines = limitLineCount(lines, maxVertexCount / 4);
+  const stride = Math.ceil(countVertices(keptLines) / (maxVertexCount - 2 * keptLines.length));
+  return keptLines.map((line) => ({ ...line, vertices: sampleByStride(line.vertices, stride) }));
 }
 
 function isEdgeOutside(from: PlanarPoint, to: PlanarPoint, bounds: Bounds): boolean {

@@ -49,6 +49,12 @@ describe('computeMapBounds', () => {
 
     expect(computeMapBounds(geometry, [createPoint(0, 900, 0)]).maxX).toBeCloseTo(900);
   });
+
+  it('ignores a flag that is 50 km away', () => {
+    const geometry = createGeometry(createTrack({ durationSec: 100, speedMps: 2 }));
+
+    expect(computeMapBounds(geometry, [createPoint(0, 50_000, 0)])).toEqual(geometry.bounds);
+  });
 });
 
 describe('buildRouteDrawing', () => {
@@ -80,13 +86,13 @@ describe('buildRouteDrawing', () => {
     expect(countVertices(drawFittedRoute(createLaps(48 * 3600)).lines)).toBeLessThanOrEqual(2000);
   });
 
-  it('keeps each of 86 laps within a stroke width (4.5 px) of its circle', () => {
+  it('keeps each of 86 laps within 3 pixels of its circle', () => {
     const [{ vertices }] = drawFittedRoute(createLaps(12 * 3600)).lines;
 
     const midpointRadiiPx = pairs(vertices, (from, to) =>
       Math.hypot((from.x + to.x) / 2 - 200, (from.y + to.y) / 2 - 150),
     );
-    expect(Math.min(...midpointRadiiPx)).toBeGreaterThan(100 - 4.5);
+    expect(Math.min(...midpointRadiiPx)).toBeGreaterThan(97);
   });
 
   it('shows detail at a close zoom that the fitted map omits', () => {

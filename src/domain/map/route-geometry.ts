@@ -8,7 +8,7 @@ import {
   clipPolyline,
   formatPath,
   offsetVertices,
-  simplifyPolylines,
+  resamplePolylines,
   type Polyline,
 } from './polylines';
 import {
@@ -24,6 +24,8 @@ const MAX_ROUTE_VERTEX_COUNT = 2000;
 const SIMPLIFY_TOLERANCE_PX = 0.4;
 /** More than the route's stroke width, so that no line ends inside the view. */
 const CLIP_MARGIN_PX = 10;
+/** An imported file can hold distant waypoints, which would shrink the route to a dot. */
+const MAX_FLAG_OFFSET_M = 2000;
 
 interface BandLine extends Polyline {
   bandIndex: number;
@@ -72,9 +74,13 @@ export function buildRouteGeometry(
   return { origin: points[0], vertices, lines, bounds: computeBounds(vertices) };
 }
 
-/** Returns the bounds of the route and of `flags`, which can lie off the route. */
+/** Returns the bounds of the route and of those `flags` that are on or near it. */
 export function computeMapBounds(geometry: RouteGeometry, flags: readonly Coordinate[]): Bounds {
-  return mergeBounds(geometry.bounds, computeBounds(flags.map(createProjection(geometry.origin))));
+  const { minX, minY, maxX, maxY } = geometry.bounds;
+  const nearbyFlags = flags
+    .map(createProjection(geometry.origin))
+    .filter(({ x, y }) => Math.max(minX - x, x - maxX, minY - y, y - maxY) <= MAX_FLAG_OFFSET_M);
+  return mergeBounds(geometry.bounds, computeBounds(nearbyFlags));
 }
 
 /** Clipping comes first, so that a zoomed map spends its vertices on what is visible. */
@@ -86,7 +92,7 @@ export function buildRouteDrawing(
   const clippedLines = lines.flatMap((line) => clipPolyline(line, visibleBounds));
   const toleranceM = SIMPLIFY_TOLERANCE_PX * viewport.metersPerPixel;
   return {
-    lines: simplifyPolylines(clippedLines, toleranceM, MAX_ROUTE_VERTEX_COUNT).map((line) => ({
+    lines: resamplePolylines(clippedLines, toleranceM, MAX_ROUTE_VERTEX_COUNT).map((line) => ({
       ...line,
       vertices: line.vertices.map((vertex) => convertToPixels(vertex, viewport)),
     })),

@@ -2,6 +2,7 @@ import { extent } from 'd3-array';
 import simplify from 'simplify-js';
 
 import { createProjection } from '../geo';
+import { sampleByStride } from '../sampling';
 import type { TrackPoint } from '../series/series';
 import { splitIntoSegments } from './segments';
 
@@ -13,8 +14,7 @@ const SIMPLIFY_TOLERANCE = 0.8;
 /** Returns an SVG path of integer coordinates, centred in the view box with true proportions. */
 export function buildRoutePreview(points: readonly TrackPoint[]): string {
   if (points.length === 0) return '';
-  const stride = Math.ceil(points.length / MAX_SAMPLE_COUNT);
-  const samples = points.filter((_, index) => index % stride === 0 || index === points.length - 1);
+  const samples = sampleByStride(points, Math.ceil(points.length / MAX_SAMPLE_COUNT));
   const projectCoordinate = createProjection(points[0]);
   const segments = splitIntoSegments(samples).map((segment) => segment.map(projectCoordinate));
 
