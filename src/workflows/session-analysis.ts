@@ -14,7 +14,7 @@ import type { Session } from '@/domain/session/session';
 import { computePaceBands, type PaceBands } from '@/domain/track/pace-bands';
 import { buildTrackProfile, type TrackProfile } from '@/domain/track/track-profile';
 
-import { yieldToEventLoop } from './transfer/yield-to-event-loop';
+import { yieldToEventLoop } from './yield-to-event-loop';
 
 /** One chunk of each series holds two hours, which is too little work to divide. */
 const MAX_UNINTERRUPTED_CHUNK_COUNT = 3;

@@ -13,7 +13,7 @@ import {
   READ_FAILED_MESSAGE,
   SAVE_FAILED_MESSAGE,
 } from './import-messages';
-import { yieldToEventLoop } from './yield-to-event-loop';
+import { yieldToEventLoop } from '../yield-to-event-loop';
 
 const BYTES_PER_MB = 1024 * 1024;
 

@@ -2,7 +2,7 @@ import { strToU8, Zip, ZipDeflate } from 'fflate';
 
 import type { ShareableFile } from '@/services/file-sharing/file-sharing';
 
-import { yieldToEventLoop } from './yield-to-event-loop';
+import { yieldToEventLoop } from '../yield-to-event-loop';
 
 /** The number of bytes that are compressed between two yields. */
 const STEP_SIZE_BYTES = 64 * 1024;
