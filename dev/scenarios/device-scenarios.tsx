@@ -1,11 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { reloadAppAsync } from 'expo';
-import { useSyncExternalStore, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { createStore, useStore } from 'zustand';
 
 import { Section } from '@/components/ui/Section';
 import { buildSession } from '@/domain/session/build-session';
 import type { Session } from '@/domain/session/session';
+import { useIsOnline } from '@/hooks/use-is-online';
 import { useRuntime } from '@/hooks/use-runtime';
 import { nativeAppLifecycle } from '@/services/app-lifecycle/app-state-adapter';
 import { expoHaptics } from '@/services/haptics/expo-haptics-adapter';
@@ -56,7 +57,7 @@ async function resetInstall(): Promise<void> {
 
 function DevicePanel({ connectivity }: { connectivity: FakeConnectivity }): ReactNode {
   const runtime = useRuntime();
-  const isOnline = useSyncExternalStore(connectivity.addListener, connectivity.isOnline);
+  const isOnline = useIsOnline();
   return (
     <Section title="Device">
       <DevAction label="Load sample history" action={() => loadSampleHistory(runtime)} />

@@ -1,5 +1,6 @@
 import { useCallback, useSyncExternalStore } from 'react';
 
+import { combineSubscriptions } from '@/services/unsubscribe';
 import type { RecorderState } from '@/workflows/recorder/recorder';
 
 import { useRuntime } from './use-runtime';
@@ -15,13 +16,10 @@ export function useRecorderState<Value>(selectValue: (state: RecorderState) => V
       const notifyInForeground = (): void => {
         if (services.appLifecycle.isForeground()) notifyChange();
       };
-      const subscriptions = [
+      return combineSubscriptions([
         recorder.state.subscribe(notifyInForeground),
         services.appLifecycle.addListener(notifyInForeground),
-      ];
-      return () => {
-        for (const unsubscribe of subscriptions) unsubscribe();
-      };
+      ]);
     },
     [recorder, services],
   );

@@ -1,10 +1,10 @@
-import { useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
 import { listQueuedRecords } from '@/workflows/sync/sync-queue';
 import { computeSyncStatus, type SyncStatus } from '@/workflows/sync/sync-status';
 
 import { useAccountState } from './use-account-state';
+import { useIsOnline } from './use-is-online';
 import { useRuntime } from './use-runtime';
 
 export function useQueuedCount(): number {
@@ -12,12 +12,11 @@ export function useQueuedCount(): number {
 }
 
 export function useSyncStatus(): SyncStatus {
-  const { services, sync } = useRuntime();
-  const { addListener, isOnline } = services.connectivity;
+  const { sync } = useRuntime();
   return computeSyncStatus({
     accountStatus: useAccountState().status,
     syncState: useStore(sync.state),
-    isOnline: useSyncExternalStore(addListener, isOnline),
+    isOnline: useIsOnline(),
     queuedCount: useQueuedCount(),
   });
 }

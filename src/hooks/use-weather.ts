@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useSyncExternalStore } from 'react';
+import { useCallback } from 'react';
 import { useStore } from 'zustand';
 
 import type { Coordinate } from '@/domain/geo';
@@ -8,6 +8,7 @@ import type { WeatherReport } from '@/domain/weather/weather-report';
 import type { WeatherState } from '@/workflows/weather/weather-monitor';
 
 import { useCurrentTime } from './use-current-time';
+import { useIsOnline } from './use-is-online';
 import { useRuntime } from './use-runtime';
 
 const CLOCK_INTERVAL_MS = 30_000;
@@ -45,8 +46,7 @@ function selectProblem(state: WeatherState, isOnline: boolean): WeatherProblem |
 }
 
 export function useWeatherProblem(): WeatherProblem | null {
-  const { services, weather } = useRuntime();
-  const { addListener, isOnline: getIsOnline } = services.connectivity;
-  const isOnline = useSyncExternalStore(addListener, getIsOnline);
+  const { weather } = useRuntime();
+  const isOnline = useIsOnline();
   return useStore(weather.state, (state) => selectProblem(state, isOnline));
 }

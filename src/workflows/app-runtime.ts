@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { Services } from '@/services/services';
-import type { Unsubscribe } from '@/services/unsubscribe';
+import { combineSubscriptions, type Unsubscribe } from '@/services/unsubscribe';
 import { SessionStore } from '@/stores/session-store';
 import { SettingsStore } from '@/stores/settings-store';
 
@@ -34,7 +34,7 @@ export class AppRuntime {
   readonly uploadQueue: UploadQueue;
   readonly watch: WatchSync;
   private startup: Promise<void> | null = null;
-  private subscriptions: Unsubscribe[] = [];
+  private stopWorkflows: Unsubscribe | null = null;
 
   constructor(readonly services: Services) {
     this.settingsStore = new SettingsStore(services.storage);
@@ -66,7 +66,9 @@ export class AppRuntime {
   startRuntime(): Promise<void> {
     this.startup ??= this.loadStoredData().then(
       () => {
-        this.subscriptions = this.listWorkflows().map((workflow) => workflow.startWorkflow());
+        this.stopWorkflows = combineSubscriptions(
+          this.listWorkflows().map((workflow) => workflow.startWorkflow()),
+        );
         this.loadStatus.setState('ready');
       },
       () => {
@@ -78,8 +80,8 @@ export class AppRuntime {
   }
 
   stopRuntime(): void {
-    for (const unsubscribe of this.subscriptions) unsubscribe();
-    this.subscriptions = [];
+    this.stopWorkflows?.();
+    this.stopWorkflows = null;
   }
 
   private async loadStoredData(): Promise<void> {

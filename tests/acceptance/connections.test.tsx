@@ -11,7 +11,7 @@ describe('acceptance check 9: upload failure', () => {
     runtime.services.fitnessNetwork.state.setState({ uploadBehavior: 'fail' });
     await renderApp({ path: '/settings', runtime });
     await pressControl('switch', /^Upload automatically/);
-    await pressControl('tab', 'Record');
+    await pressControl('button', 'Record');
     await pressButton('Start');
     await act(() => deliverFixes(runtime.services, createFixes({ durationSec: 120 })));
     await pressButton('Finish');

@@ -168,7 +168,7 @@ describe('the Weather tab', () => {
 
     await pressControl('radio', 'kts');
     await pressControl('radio', '°F');
-    await pressControl('tab', 'Weather');
+    await pressControl('button', 'Weather');
 
     const expectedLabel = 'Wind 4 knots from the west. Gusts to 7 knots. 59°F · Clear';
     expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();

@@ -74,10 +74,10 @@ describe('History', () => {
 describe('Settings', () => {
   it('applies units to History at once', async () => {
     await renderHistory();
-    await pressControl('tab', 'Settings');
+    await pressControl('button', 'Settings');
     await pressControl('radio', 'mi');
     await pressControl('radio', '/500 m');
-    await pressControl('tab', 'History');
+    await pressControl('button', 'History');
     expect(screen.getByLabelText(/0.62 mi, 6:40, 3:20.0 \/500 m/)).toBeOnTheScreen();
   });
 

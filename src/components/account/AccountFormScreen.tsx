@@ -1,12 +1,11 @@
-import { useRef, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { NavigationHeader } from '@/components/ui/NavigationHeader';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
-import { useLayoutSize } from '@/hooks/use-layout-size';
 import { getTintColor } from '@/themes/theme';
 import { useTheme } from '@/themes/theme-context';
 import { radii, spacing } from '@/themes/tokens';
@@ -34,7 +33,7 @@ function FormError({ message }: { message: string }): ReactNode {
   );
 }
 
-/** Keeps the fields and the button above the keyboard, by scrolling `introduction` out of view. */
+/** The button and the reason that it failed stay in view, above the keyboard. */
 export function AccountFormScreen({
   title,
   introduction,
@@ -43,16 +42,8 @@ export function AccountFormScreen({
   submitVariant,
   children,
 }: AccountFormScreenProps): ReactNode {
-  const scrollRef = useRef<ScrollView>(null);
-  const [introductionSize, handleIntroductionLayout] = useLayoutSize({ width: 0, height: 0 });
-  const handleResize = (): void => {
-    if (Keyboard.isVisible())
-      scrollRef.current?.scrollTo({ y: introductionSize.height + spacing.md });
-  };
   return (
     <ScrollScreen
-      scrollRef={scrollRef}
-      onLayout={handleResize}
       header={<NavigationHeader title={title} />}
       footer={
         <>
@@ -66,16 +57,13 @@ export function AccountFormScreen({
         </>
       }
     >
-      <View onLayout={handleIntroductionLayout} style={styles.introduction}>
-        {introduction}
-      </View>
+      {introduction}
       {children}
     </ScrollScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  introduction: { gap: spacing.md },
   error: {
     flexDirection: 'row',
     alignItems: 'center',

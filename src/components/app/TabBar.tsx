@@ -2,7 +2,7 @@ import { BlurView } from 'expo-blur';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
@@ -19,6 +19,8 @@ import { useTheme } from '@/themes/theme-context';
 import { radii, spacing } from '@/themes/tokens';
 
 const PILL_HEIGHT = 64;
+/** iOS has no trait for the tab role, so VoiceOver would read a tab as plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const TABS = [
   { routeName: 'index', label: 'History', icon: 'history' },
@@ -61,7 +63,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
           return (
             <Touchable
               key={routeName}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isSelected}
               onPress={() => navigation.navigate(routeName)}
               style={styles.tab}

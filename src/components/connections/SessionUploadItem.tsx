@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
-import { useSyncExternalStore, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { Icon } from '@/components/ui/Icon';
 import { ListItem, type ListItemProps } from '@/components/ui/ListItem';
 import type { Session } from '@/domain/session/session';
 import { useAsyncAction } from '@/hooks/use-async-action';
+import { useIsOnline } from '@/hooks/use-is-online';
 import { useRuntime } from '@/hooks/use-runtime';
 import { STORAGE_ERROR_MESSAGE } from '@/hooks/use-toast';
 
@@ -13,13 +14,10 @@ import { BusyIndicator } from './BusyIndicator';
 import { getUploadAppearance, type UploadControl } from './upload-appearance';
 
 export function SessionUploadItem({ session }: { session: Session }): ReactNode {
-  const { networkConnection, services, uploadQueue } = useRuntime();
+  const { networkConnection, uploadQueue } = useRuntime();
   const connection = useStore(networkConnection.state);
   const { isRateLimited } = useStore(uploadQueue.state);
-  const isOnline = useSyncExternalStore(
-    services.connectivity.addListener,
-    services.connectivity.isOnline,
-  );
+  const isOnline = useIsOnline();
   const [enqueueSession] = useAsyncAction(
     () => uploadQueue.enqueueSession(session.id),
     STORAGE_ERROR_MESSAGE,

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
+import { OverlayModal } from '@/components/ui/OverlayModal';
 import { Screen } from '@/components/ui/Screen';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { spacing } from '@/themes/tokens';
@@ -25,13 +26,7 @@ export function FullScreenModal({
 }: FullScreenModalProps): ReactNode {
   const paddingBottom = useBottomInset();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onClose}
-    >
+    <OverlayModal onDismiss={onClose}>
       {/* On Android, a Modal is outside the app's gesture root. */}
       <GestureHandlerRootView>
         <Screen>
@@ -51,7 +46,7 @@ export function FullScreenModal({
           </View>
         </Screen>
       </GestureHandlerRootView>
-    </Modal>
+    </OverlayModal>
   );
 }
 

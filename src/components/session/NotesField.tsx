@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -14,20 +14,17 @@ const MAX_FOCUSED_HEIGHTS = { regular: 190, short: 104 };
 
 interface NotesFieldProps {
   draft: NotesDraft;
-  onFocusChange: (focusedField: View | null) => void;
 }
 
-export function NotesField({ draft, onFocusChange }: NotesFieldProps): ReactNode {
-  const containerRef = useRef<View>(null);
+export function NotesField({ draft }: NotesFieldProps): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
   const maxHeight = MAX_FOCUSED_HEIGHTS[useCompactLayout().isShort ? 'short' : 'regular'];
   const handleFocusChange = (hasFocus: boolean): void => {
     setIsFocused(hasFocus);
-    onFocusChange(hasFocus ? containerRef.current : null);
     if (!hasFocus) draft.saveText();
   };
   return (
-    <View ref={containerRef} collapsable={false} style={styles.container}>
+    <View style={styles.container}>
       <TextField
         multiline
         label="Notes"

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import type { View } from 'react-native';
 
 import { SessionConnections } from '@/components/connections/SessionConnections';
 import type { SessionSeries } from '@/domain/series/series';
@@ -14,15 +13,14 @@ interface SessionEditorProps {
   session: Session;
   /** Absent while the series are loading or unreadable. */
   series?: SessionSeries;
-  onFocusChange: (focusedField: View | null) => void;
 }
 
 /** The fields and actions below the charts. Typing re-renders only this part of the screen. */
-export function SessionEditor({ session, series, onFocusChange }: SessionEditorProps): ReactNode {
+export function SessionEditor({ session, series }: SessionEditorProps): ReactNode {
   const notesDraft = useNotesDraft(session);
   return (
     <>
-      <NotesField draft={notesDraft} onFocusChange={onFocusChange} />
+      <NotesField draft={notesDraft} />
       <PaddleTypeEditor session={session} cadence={series?.cadence} />
       <SessionConnections session={session} />
       <ExportGpxButton session={{ ...session, notes: notesDraft.text }} series={series} />

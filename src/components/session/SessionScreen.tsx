@@ -1,6 +1,5 @@
 import { Stack } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
@@ -8,10 +7,8 @@ import { NavigationHeader } from '@/components/ui/NavigationHeader';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import type { Session } from '@/domain/session/session';
 import { formatSessionStart, formatSessionTitle } from '@/domain/session/session-labels';
-import { useFocusScroll } from '@/hooks/use-focus-scroll';
 import { useSessionAnalysis } from '@/hooks/use-session-analysis';
 import { useSession } from '@/hooks/use-sessions';
-import { spacing } from '@/themes/tokens';
 
 import { DeleteSessionDialog } from './DeleteSessionDialog';
 import { SessionContent } from './SessionContent';
@@ -35,7 +32,6 @@ interface SessionViewProps extends Omit<SessionScreenProps, 'sessionId'> {
 
 function SessionView({ session, footer, onConfirmDelete, onDeleted }: SessionViewProps): ReactNode {
   const [result, retryLoad] = useSessionAnalysis(session);
-  const { scrollRef, contentRef, setFocusedField, revealFocusedField } = useFocusScroll();
   const [openModal, setOpenModal] = useState<'share' | 'delete' | null>(null);
   const closeModal = (): void => setOpenModal(null);
 
@@ -57,24 +53,16 @@ function SessionView({ session, footer, onConfirmDelete, onDeleted }: SessionVie
         />
       }
       footer={footer}
-      scrollRef={scrollRef}
-      onLayout={revealFocusedField}
     >
       <Stack.Screen options={SCREEN_OPTIONS} />
-      <View ref={contentRef} collapsable={false} style={styles.content}>
-        <SessionContent session={session} result={result} onRetry={retryLoad} />
-        <SessionEditor
-          session={session}
-          series={result.analysis?.series}
-          onFocusChange={setFocusedField}
-        />
-        <Button
-          variant="dangerText"
-          icon="trash-can-outline"
-          label="Delete"
-          onPress={() => setOpenModal('delete')}
-        />
-      </View>
+      <SessionContent session={session} result={result} onRetry={retryLoad} />
+      <SessionEditor session={session} series={result.analysis?.series} />
+      <Button
+        variant="dangerText"
+        icon="trash-can-outline"
+        label="Delete"
+        onPress={() => setOpenModal('delete')}
+      />
       {openModal === 'share' && (
         <SharePreview
           session={session}
@@ -108,7 +96,3 @@ export function SessionScreen({ sessionId, ...viewProps }: SessionScreenProps): 
     />
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: spacing.md },
-});

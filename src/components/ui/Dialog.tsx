@@ -1,8 +1,9 @@
 import { BlurView } from 'expo-blur';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FocusedFieldContext } from '@/hooks/use-focus-scroll';
 import type { Tone } from '@/themes/theme';
 import { useTheme } from '@/themes/theme-context';
 import { radii, spacing } from '@/themes/tokens';
@@ -10,6 +11,7 @@ import { radii, spacing } from '@/themes/tokens';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';
+import { OverlayModal } from './OverlayModal';
 
 export interface DialogProps {
   title: string;
@@ -38,13 +40,7 @@ export function Dialog({
     paddingBottom: insets.bottom + spacing.sm,
   };
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onDismiss}
-    >
+    <OverlayModal onDismiss={onDismiss}>
       <BlurView intensity={20} tint={scheme} style={StyleSheet.absoluteFill} />
       <KeyboardAvoidingView
         behavior="padding"
@@ -67,11 +63,14 @@ export function Dialog({
               </AppText>
             </View>
             {message !== undefined && <AppText color="textSecondary">{message}</AppText>}
-            <View style={styles.controls}>{children}</View>
+            <View style={styles.controls}>
+              {/* A field here must not scroll the screen that renders this dialog. */}
+              <FocusedFieldContext value={null}>{children}</FocusedFieldContext>
+            </View>
           </View>
         </ScrollView>
       </KeyboardAvoidingView>
-    </Modal>
+    </OverlayModal>
   );
 }
 

@@ -1,27 +1,31 @@
-import type { ReactNode, Ref } from 'react';
+import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import type { ScrollViewProps } from 'react-native';
 
 import { useBottomInset } from '@/hooks/use-bottom-inset';
+import { FocusedFieldContext, useFocusScroll } from '@/hooks/use-focus-scroll';
 import { spacing } from '@/themes/tokens';
 
 import { Screen } from './Screen';
 
-interface ScrollScreenProps extends Omit<ScrollViewProps, 'contentContainerStyle'> {
+interface ScrollScreenProps extends Pick<
+  ScrollViewProps,
+  'bounces' | 'refreshControl' | 'children'
+> {
   /** Fixed above the scrolling content. */
   header?: ReactNode;
   /** Fixed below the scrolling content, above the tab bar and the keyboard. */
   footer?: ReactNode;
-  scrollRef?: Ref<ScrollView>;
 }
 
 export function ScrollScreen({
   header,
   footer,
-  scrollRef,
+  children,
   ...scrollProps
 }: ScrollScreenProps): ReactNode {
   const bottomInset = useBottomInset();
+  const { scrollRef, contentRef, setFocusedField, revealFocusedField } = useFocusScroll();
   return (
     <Screen>
       <KeyboardAvoidingView behavior="padding" style={styles.container}>
@@ -29,12 +33,18 @@ export function ScrollScreen({
         <ScrollView
           ref={scrollRef}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[
-            styles.content,
-            { paddingBottom: footer ? spacing.md : bottomInset },
-          ]}
+          onLayout={revealFocusedField}
+          contentContainerStyle={styles.scrollContent}
           {...scrollProps}
-        />
+        >
+          <View
+            ref={contentRef}
+            collapsable={false}
+            style={[styles.content, { paddingBottom: footer ? spacing.md : bottomInset }]}
+          >
+            <FocusedFieldContext value={setFocusedField}>{children}</FocusedFieldContext>
+          </View>
+        </ScrollView>
         {footer && <View style={[styles.footer, { paddingBottom: bottomInset }]}>{footer}</View>}
       </KeyboardAvoidingView>
     </Screen>
@@ -43,6 +53,7 @@ export function ScrollScreen({
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
+  scrollContent: { flexGrow: 1 },
   content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg },
   footer: { gap: spacing.sm, paddingTop: spacing.sm, paddingHorizontal: spacing.lg },
 });

@@ -1,6 +1,7 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { use, useRef, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
+import { FocusedFieldContext } from '@/hooks/use-focus-scroll';
 import { useTheme } from '@/themes/theme-context';
 import { fonts, radii, spacing } from '@/themes/tokens';
 
@@ -25,11 +26,13 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactNode {
   const { colors, scheme } = useTheme();
+  const setFocusedField = use(FocusedFieldContext);
+  const containerRef = useRef<View>(null);
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.accent : colors.border;
   const borderColor = error === undefined ? validBorderColor : colors.danger;
   return (
-    <View style={styles.field}>
+    <View ref={containerRef} collapsable={false} style={styles.field}>
       <View style={styles.labelRow}>
         <AppText variant="label" color="textSecondary" aria-hidden>
           {label}
@@ -49,10 +52,12 @@ export function TextField({
           cursorColor={colors.accent}
           onFocus={(event) => {
             setIsFocused(true);
+            setFocusedField?.(containerRef.current);
             onFocus?.(event);
           }}
           onBlur={(event) => {
             setIsFocused(false);
+            setFocusedField?.(null);
             onBlur?.(event);
           }}
           style={[

@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { CloudError } from '@/services/cloud-functions/cloud-functions';
 import type { CloudSync } from '@/services/cloud-sync/cloud-sync';
-import type { Unsubscribe } from '@/services/unsubscribe';
+import { combineSubscriptions, type Unsubscribe } from '@/services/unsubscribe';
 
 import type { AccountManager } from '../account/account-manager';
 import type { BackgroundWorkflow, WorkflowContext } from '../workflow';
@@ -62,7 +62,7 @@ export class SyncEngine implements BackgroundWorkflow {
       if (condition) void this.syncSessions();
     };
     this.isStarted = true;
-    const subscriptions = [
+    const unsubscribe = combineSubscriptions([
       // At launch, this fires when Firebase confirms the stored sign-in.
       this.account.state.subscribe(({ user }, { user: previousUser }) => {
         this.state.setState(user?.uid === previousUser?.uid ? { failure: null } : INITIAL_STATE);
@@ -73,11 +73,11 @@ export class SyncEngine implements BackgroundWorkflow {
       }),
       services.appLifecycle.addListener(syncIfTrue),
       services.connectivity.addListener(syncIfTrue),
-    ];
+    ]);
     return () => {
       this.isStarted = false;
       clearTimeout(this.timer);
-      for (const unsubscribe of subscriptions) unsubscribe();
+      unsubscribe();
     };
   }
 

@@ -8,7 +8,7 @@ import {
 } from '@/domain/fitness-network/connection';
 import type { AuthUser } from '@/services/auth/auth-service';
 import type { FitnessNetwork } from '@/services/fitness-network/fitness-network';
-import type { Unsubscribe } from '@/services/unsubscribe';
+import { combineSubscriptions, type Unsubscribe } from '@/services/unsubscribe';
 
 import type { BackgroundWorkflow, WorkflowContext } from '../workflow';
 import { ConnectionCache } from './connection-cache';
@@ -51,7 +51,7 @@ export class NetworkConnection implements BackgroundWorkflow {
       if (condition) void this.refreshConnection();
     };
     void this.refreshConnection();
-    const subscriptions = [
+    return combineSubscriptions([
       this.cache.state.subscribe(() => this.publishState()),
       appLifecycle.addListener(refreshIf),
       connectivity.addListener(refreshIf),
@@ -62,10 +62,7 @@ export class NetworkConnection implements BackgroundWorkflow {
         this.user = user;
         void this.refreshConnection();
       }),
-    ];
-    return () => {
-      for (const unsubscribe of subscriptions) unsubscribe();
-    };
+    ]);
   }
 
   /** Never rejects: after a failure, the cached connection stays in use. */

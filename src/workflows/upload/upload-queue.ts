@@ -9,7 +9,7 @@ import {
 } from '@/domain/fitness-network/upload';
 import type { Session } from '@/domain/session/session';
 import { CloudError } from '@/services/cloud-functions/cloud-functions';
-import type { Unsubscribe } from '@/services/unsubscribe';
+import { combineSubscriptions, type Unsubscribe } from '@/services/unsubscribe';
 
 import { SessionQueue } from '../session-queue';
 import type { BackgroundWorkflow, WorkflowContext } from '../workflow';
@@ -49,17 +49,14 @@ export class UploadQueue implements BackgroundWorkflow {
   }
 
   startWorkflow(): Unsubscribe {
-    const subscriptions = [
+    return combineSubscriptions([
       this.context.services.connectivity.addListener(() => this.queue.flushQueue()),
       this.connection.state.subscribe((state, previousState) => {
         if (state.connectedUid !== previousState.connectedUid) this.queue.flushQueue();
       }),
       this.queue.startQueue(),
-    ];
-    return () => {
-      for (const unsubscribe of subscriptions) unsubscribe();
-      clearTimeout(this.rateLimitTimer);
-    };
+      () => clearTimeout(this.rateLimitTimer),
+    ]);
   }
 
   /** Serves Upload now and Retry. It changes nothing when the session is queued or uploaded. */

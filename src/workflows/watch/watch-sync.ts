@@ -4,7 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import { parseWatchFile, type WatchFileFault } from '@/domain/watch/watch-file';
 import { encodeWatchSettings } from '@/domain/watch/watch-settings';
 import type { FileType } from '@/services/file-sharing/file-sharing';
-import type { Unsubscribe } from '@/services/unsubscribe';
+import { combineSubscriptions, type Unsubscribe } from '@/services/unsubscribe';
 import type { WatchLink, WatchStatus } from '@/services/watch-link/watch-link';
 
 import type { SessionSaver } from '../session-saver';
@@ -57,7 +57,7 @@ export class WatchSync implements BackgroundWorkflow {
       }),
     ];
     requestSync();
-    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+    return combineSubscriptions(subscriptions);
   }
 
   /** Every step is idempotent, so the next call repeats whatever fails. Never rejects. */

@@ -14,7 +14,7 @@ import {
 import { computeSessionWind } from '@/domain/wind/session-wind';
 import type { LocationAccess } from '@/services/location/location-service';
 import type { Services } from '@/services/services';
-import type { Unsubscribe } from '@/services/unsubscribe';
+import { combineSubscriptions, type Unsubscribe } from '@/services/unsubscribe';
 import { WeatherNotConfiguredError, type WeatherSource } from '@/services/weather/weather-source';
 import { StoredValue } from '@/storage/stored-value';
 
@@ -88,11 +88,10 @@ export class WeatherMonitor implements BackgroundWorkflow, WindLookup {
       this.lastRequest = null;
       this.checkWeather();
     };
-    const subscriptions = [
+    return combineSubscriptions([
       this.services.connectivity.addListener(checkWithoutDelay),
       this.services.appLifecycle.addListener(checkWithoutDelay),
-    ];
-    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+    ]);
   }
 
   /** Keeps the position and its report up to date until the result is called. */
