@@ -17,14 +17,23 @@ export function splitIntoSegments(points: readonly TrackPoint[]): TrackPoint[][]
   return segments;
 }
 
+function hasSegmentNeighbor(
+  { segmentIndex }: TrackPoint,
+  index: number,
+  points: readonly TrackPoint[],
+): boolean {
+  return (
+    points[index + 1]?.segmentIndex === segmentIndex ||
+    points[index - 1]?.segmentIndex === segmentIndex
+  );
+}
+
 /** Returns the first point that `dropSinglePointSegments` keeps, without copying the track. */
 export function findFirstRoutePoint(points: readonly TrackPoint[]): TrackPoint | undefined {
-  return points.find((point, index) => point.segmentIndex === points.at(index + 1)?.segmentIndex);
+  return points.find(hasSegmentNeighbor);
 }
 
 /** A segment of one point is a position error or a fix from a vehicle. */
 export function dropSinglePointSegments(points: readonly TrackPoint[]): TrackPoint[] {
-  return splitIntoSegments(points)
-    .filter((segment) => segment.length > 1)
-    .flat();
+  return points.filter(hasSegmentNeighbor);
 }
