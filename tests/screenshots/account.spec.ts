@@ -148,3 +148,9 @@ test('conflict notice', async ({ app, page }) => {
   await app.expectText('Edited on two phones');
   await app.captureScreen('sync-conflict');
 });
+
+test('dev panel controls', async ({ app, page }) => {
+  await app.openRoute('/');
+  await app.pressButton('Open dev panel');
+  await app.captureScreen('dev-panel-account', page.getByText('Account and sync'));
+});

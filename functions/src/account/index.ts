@@ -17,10 +17,9 @@ function requireRecentSignIn(request: CallableRequest<unknown>): void {
   }
 }
 
-async function deleteUserDocuments(uid: string): Promise<void> {
-  for (const path of [buildUserPath(uid), `fitnessConnections/${uid}`]) {
-    await firestore.recursiveDelete(firestore.doc(path));
-  }
+async function deleteUserData(uid: string): Promise<void> {
+  await revokeConnection(uid);
+  await firestore.recursiveDelete(firestore.doc(buildUserPath(uid)));
 }
 
 /** Deletes the user after their data, so that they can repeat a request that failed. */
@@ -29,11 +28,10 @@ export const deleteAccount = onCall<unknown>(
   async (request) => {
     const uid = requireUid(request);
     requireRecentSignIn(request);
-    await revokeConnection(uid);
-    await deleteUserDocuments(uid);
+    await deleteUserData(uid);
     await deleteAuthUser(uid);
     // Another device may have pushed in between. The account is deleted, so the call must succeed.
-    await deleteUserDocuments(uid).catch((error: unknown) =>
+    await deleteUserData(uid).catch((error: unknown) =>
       logger.error(`Documents of the deleted uid ${uid} may remain`, error),
     );
     return null;

@@ -12,7 +12,12 @@ import { useRuntime } from '@/hooks/use-runtime';
 import { RefusedSessions } from './RefusedSessions';
 import { SignOutDialog } from './SignOutDialog';
 import { SyncCard } from './SyncCard';
-import { useSyncSummary } from './use-sync-summary';
+import { useSyncSummary, type SyncSummary } from './use-sync-summary';
+
+const SYNC_BUTTON_LABELS: Partial<Record<SyncSummary['kind'], string>> = {
+  failed: 'Try again',
+  syncing: 'Syncing',
+};
 
 export function AccountScreen({ email }: { email: string }): ReactNode {
   const { sync } = useRuntime();
@@ -24,7 +29,7 @@ export function AccountScreen({ email }: { email: string }): ReactNode {
       footer={
         <Button
           icon="sync"
-          label={summary.kind === 'failed' ? 'Try again' : 'Sync now'}
+          label={SYNC_BUTTON_LABELS[summary.kind] ?? 'Sync now'}
           disabled={summary.kind === 'offline'}
           isBusy={summary.kind === 'syncing'}
           onPress={() => void sync.syncSessions()}

@@ -49,13 +49,7 @@ describe('sync triggers', () => {
   it.each([
     ['at launch', () => restartRuntime(device)],
     ['after 60 s', () => jest.advanceTimersByTimeAsync(60_000)],
-    [
-      'on returning to the foreground',
-      () => {
-        device.services.appLifecycle.setForeground(false);
-        device.services.appLifecycle.setForeground(true);
-      },
-    ],
+    ['on leaving the foreground', () => device.services.appLifecycle.setForeground(false)],
     [
       'when connectivity returns',
       () => {
@@ -70,6 +64,18 @@ describe('sync triggers', () => {
     await jest.advanceTimersByTimeAsync(0);
 
     expect(getServerRecords().has(sessionId)).toBe(true);
+  });
+
+  it('pulls on returning to the foreground', async () => {
+    device.services.appLifecycle.setForeground(false);
+    const otherDevice = await startSignedInDevice(device);
+    const sessionId = await addSession(otherDevice);
+    await syncDevices(otherDevice);
+
+    device.services.appLifecycle.setForeground(true);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(listSessionIds(device)).toEqual([sessionId]);
   });
 
   it('sets no retry timer in the background', async () => {

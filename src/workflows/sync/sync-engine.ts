@@ -10,7 +10,7 @@ import type { BackgroundWorkflow, WorkflowContext } from '../workflow';
 import { pullChanges } from './pull-changes';
 import { pushChanges, type RefusedSession } from './push-changes';
 import { SyncCheckpoint } from './sync-checkpoint';
-import { hasNewQueuedChange } from './sync-queue';
+import { hasNewQueuedChange, listQueuedRecords } from './sync-queue';
 import type { SyncProgress, SyncRun } from './sync-run';
 
 /** Changes in quick succession share one push. */
@@ -58,9 +58,6 @@ export class SyncEngine implements BackgroundWorkflow {
 
   startWorkflow(): Unsubscribe {
     const { services, sessionStore } = this.context;
-    const syncIfTrue = (condition: boolean): void => {
-      if (condition) void this.syncSessions();
-    };
     this.isStarted = true;
     const unsubscribe = combineSubscriptions([
       // At launch, this fires when Firebase confirms the stored sign-in.
@@ -71,8 +68,14 @@ export class SyncEngine implements BackgroundWorkflow {
       sessionStore.state.subscribe((state, previousState) => {
         if (hasNewQueuedChange(state, previousState)) this.scheduleSync(CHANGE_DEBOUNCE_MS);
       }),
-      services.appLifecycle.addListener(syncIfTrue),
-      services.connectivity.addListener(syncIfTrue),
+      services.appLifecycle.addListener((isForeground) => {
+        // The system suspends a background app before the debounce timer fires.
+        const hasQueue = listQueuedRecords(sessionStore.state.getState()).length > 0;
+        if (isForeground || hasQueue) void this.syncSessions();
+      }),
+      services.connectivity.addListener((isOnline) => {
+        if (isOnline) void this.syncSessions();
+      }),
     ]);
     return () => {
       this.isStarted = false;
