@@ -96,6 +96,8 @@ export function SessionList({ sessions }: { sessions: readonly Session[] }): Rea
         swipeRowStyle={styles.row}
         stickySectionHeadersEnabled={false}
         windowSize={7}
+        initialNumToRender={8}
+        maxToRenderPerBatch={3}
         refreshControl={<RefreshControl {...useSyncRefresh()} />}
         contentContainerStyle={[styles.content, { paddingBottom: useBottomInset() }]}
       />

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 
 import { SegmentedControl, type SegmentOption } from '@/components/ui/SegmentedControl';
 import { PADDLE_TYPES, type PaddleType, type Session } from '@/domain/session/session';
@@ -19,8 +19,10 @@ export function ProgressView({ sessions }: { sessions: readonly Session[] }): Re
     () => sessions.filter(({ type }) => typeFilter === undefined || type === typeFilter),
     [sessions, typeFilter],
   );
+  // The personal bests render after the totals, in steps that touches can interrupt.
+  const deferredSessions = useDeferredValue(filteredSessions, []);
   const paddledTypes = PADDLE_TYPES.filter((type) =>
-    filteredSessions.some((session) => session.type === type),
+    deferredSessions.some((session) => session.type === type),
   );
 
   return (
