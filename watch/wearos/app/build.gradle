@@ -76,6 +76,8 @@ tasks.named('preBuild') {
 }
 
 dependencies {
+  // The watch provides this shared library. R8 needs it to resolve the ambient callbacks.
+  compileOnly 'com.google.android.wearable:wearable:2.9.0'
   implementation project(':wear-core')
   implementation 'androidx.activity:activity-compose:1.13.0'
   implementation 'androidx.compose.foundation:foundation:1.10.6'
