@@ -11,4 +11,4 @@ build_jar "$OUTPUT_DIRECTORY/tests.jar" "$class_path" src/main src/test
   xargs java -classpath "$OUTPUT_DIRECTORY/tests.jar:$class_path" org.junit.runner.JUnitCore
 
 cd "$WEAROS_DIRECTORY/../.."
-ktlint --relative 'watch/wearos/**/*.kt' 'modules/**/*.kt' '!**/build/**'
+ktlint --relative 'watch/wearos/**/*.kt' 'modules/**/*.kt' 'plugins/**/*.kt' '!**/build/**'
