@@ -22,7 +22,7 @@
     android:allowBackup="false"
     android:icon="@mipmap/ic_launcher"
     android:label="Wakeline"
-    android:theme="@android:style/Theme.DeviceDefault">
+    android:theme="@style/Theme.Wakeline">
 
     <uses-library android:name="com.google.android.wearable" android:required="true" />
 
