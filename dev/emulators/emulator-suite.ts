@@ -2,7 +2,7 @@ import { execSync, spawn, spawnSync, type ChildProcess } from 'node:child_proces
 import { once } from 'node:events';
 import { closeSync, mkdirSync, openSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { setTimeout as waitForTimeout } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import which from 'which';
 
@@ -50,7 +50,7 @@ function isRunning(child: ChildProcess): boolean {
 async function waitUntilReady(cli: ChildProcess, signal: AbortSignal): Promise<void> {
   const deadline = Date.now() + START_TIMEOUT_MS;
   while (isRunning(cli) && Date.now() < deadline) {
-    await waitForTimeout(POLL_INTERVAL_MS, undefined, { signal });
+    await sleep(POLL_INTERVAL_MS, undefined, { signal });
     const log = readLog();
     const errorLine = ERROR_LINE.exec(log)?.[0];
     if (errorLine) throw new Error(`${errorLine} See ${LOG_PATH}.`);
@@ -84,7 +84,7 @@ export class EmulatorSuite {
     console.log('Stopping the emulators.');
     const exit = once(cli, 'exit');
     // The terminal may have sent Ctrl-C to the CLI too. A second signal would interrupt its shutdown.
-    await waitForTimeout(SIGNAL_DELIVERY_MS);
+    await sleep(SIGNAL_DELIVERY_MS);
     if (!readLog().includes(SHUTDOWN_MARKER)) cli.kill('SIGTERM');
     await exit;
   }

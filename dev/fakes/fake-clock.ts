@@ -1,6 +1,6 @@
 import type { Clock } from '@/services/clock/clock';
 
-export interface FakeClock extends Clock {
+interface FakeClock extends Clock {
   setTime: (time: number) => void;
 }
 

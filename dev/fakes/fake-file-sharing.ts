@@ -1,6 +1,6 @@
 import type { FileSharing, FileType } from '@/services/file-sharing/file-sharing';
 
-export interface SharedFile {
+interface SharedFile {
   fileName: string;
   fileType: FileType;
   parts: (string | Uint8Array)[];

@@ -7,8 +7,6 @@ import type {
 
 export interface FakeLocationService extends LocationService {
   access: LocationAccess;
-  /** The user's answer to the permission prompt. */
-  promptResult: LocationAccess;
   currentFix: LocationFix | null;
   isTracking: boolean;
   openSettingsCount: number;
@@ -22,7 +20,6 @@ export function createFakeLocationService(): FakeLocationService {
 
   const service: FakeLocationService = {
     access: 'granted',
-    promptResult: 'granted',
     currentFix: null,
     isTracking: false,
     openSettingsCount: 0,
@@ -36,7 +33,7 @@ export function createFakeLocationService(): FakeLocationService {
     },
     getAccess: () => Promise.resolve(service.access),
     requestAccess() {
-      if (service.access === 'undetermined') service.access = service.promptResult;
+      if (service.access === 'undetermined') service.access = 'granted';
       return service.getAccess();
     },
     openSettings() {

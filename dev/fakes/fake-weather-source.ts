@@ -24,7 +24,7 @@ export const FORECAST_MODES = [
 ] as const;
 export const SUN_MODES = ['complete', 'polarDay', 'polarNight', 'noResponse', 'error'] as const;
 
-export interface FakeWeatherModes {
+interface FakeWeatherModes {
   forecast: (typeof FORECAST_MODES)[number];
   sun: (typeof SUN_MODES)[number];
 }

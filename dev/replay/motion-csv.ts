@@ -1,7 +1,7 @@
 const COLUMN_COUNT = 4;
 
 /** Time in seconds, then acceleration along x, y and z in m/s². */
-export type MotionRow = number[];
+type MotionRow = number[];
 
 function parseCells(line: string): number[] {
   return line.split(',').map((cell) => (cell.trim() === '' ? NaN : Number(cell)));

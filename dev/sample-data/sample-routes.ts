@@ -5,8 +5,7 @@ import { offsetCoordinate, type Coordinate } from '@/domain/geo';
 
 import { createSeededRandom } from './seeded-random';
 
-export const ROUTE_KINDS = ['lake', 'river', 'coast'] as const;
-export type RouteKind = (typeof ROUTE_KINDS)[number];
+export type RouteKind = 'lake' | 'river' | 'coast';
 
 /** Returns the position after `distanceM` along the route. The route repeats after its length. */
 export type Route = (distanceM: number) => Coordinate;

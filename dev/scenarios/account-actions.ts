@@ -34,7 +34,7 @@ export async function createConflict(
 ): Promise<void> {
   const ownerUid = account.getSignedInUid();
   const session = sessionStore.state.getState().sessions.at(0);
-  if (ownerUid === null || !session) throw new Error('A conflict needs a sign-in and a session');
+  if (ownerUid === null || !session) throw new Error('ownerUid is null or no session is stored');
   const localEdit = { notes: 'Saw an otter by the boathouse. New paddle feels great.' };
   const localSession = applySessionEdit(session, localEdit, clock.getTime());
   const record = applySessionEdit(

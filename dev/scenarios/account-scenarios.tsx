@@ -29,7 +29,7 @@ interface AccountSimulation {
   syncDelayMs: number;
 }
 
-const simulationState = createStore<AccountSimulation>(() => ({
+const accountSimulationState = createStore<AccountSimulation>(() => ({
   authBehavior: 'normal',
   syncBehavior: 'normal',
   syncDelayMs: 0,
@@ -51,8 +51,8 @@ function persistFakeUser({ auth }: FakeServices): void {
 
 function connectSimulation({ auth, cloudSync }: FakeServices): void {
   cloudSync.beforeResponse = () =>
-    new Promise((resolve) => setTimeout(resolve, simulationState.getState().syncDelayMs));
-  simulationState.subscribe(({ authBehavior, syncBehavior }) => {
+    new Promise((resolve) => setTimeout(resolve, accountSimulationState.getState().syncDelayMs));
+  accountSimulationState.subscribe(({ authBehavior, syncBehavior }) => {
     auth.behavior = authBehavior;
     cloudSync.behavior = syncBehavior;
   });
@@ -60,7 +60,7 @@ function connectSimulation({ auth, cloudSync }: FakeServices): void {
 
 function FakeCloudControls({ fakes }: { fakes: FakeServices }): ReactNode {
   const runtime = useRuntime();
-  const simulation = useStore(simulationState);
+  const simulation = useStore(accountSimulationState);
   return (
     <>
       <DevAction
@@ -79,14 +79,14 @@ function FakeCloudControls({ fakes }: { fakes: FakeServices }): ReactNode {
         label="Sign-in server"
         values={['normal', 'noResponse', 'unreachable', 'tooManyAttempts']}
         value={simulation.authBehavior}
-        onChange={(authBehavior) => simulationState.setState({ authBehavior })}
+        onChange={(authBehavior) => accountSimulationState.setState({ authBehavior })}
       />
       <DevChoice
         label="Sync server"
         values={FAKE_SYNC_BEHAVIORS}
         value={simulation.syncBehavior}
         onChange={(syncBehavior) => {
-          simulationState.setState({ syncBehavior });
+          accountSimulationState.setState({ syncBehavior });
           void runtime.sync.syncSessions();
         }}
       />
@@ -94,7 +94,7 @@ function FakeCloudControls({ fakes }: { fakes: FakeServices }): ReactNode {
         label="Sync response delay (ms)"
         values={[0, 1000, 5000]}
         value={simulation.syncDelayMs}
-        onChange={(syncDelayMs) => simulationState.setState({ syncDelayMs })}
+        onChange={(syncDelayMs) => accountSimulationState.setState({ syncDelayMs })}
       />
     </>
   );
@@ -129,7 +129,7 @@ export const createAccountScenarios: ScenarioFactory = (fakes) => {
         addCloudSessions(runtime, fakes, sessionCount),
       addDamagedSession,
       createConflict: (runtime: AppRuntime) => createConflict(runtime, fakes),
-      setAccountSimulation: simulationState.setState,
+      setAccountSimulation: accountSimulationState.setState,
       signInTestUser: ({ account }: AppRuntime) => account.signIn(TEST_LOGIN),
     },
   };

@@ -5,7 +5,7 @@ import type { Services } from '@/services/services';
 import type { FakeServices } from '../fakes/fake-services';
 
 /** What one area of the app adds to the dev entry point. */
-export interface Scenarios {
+interface Scenarios {
   /** Services to use in place of the fakes. */
   services?: Partial<Services>;
   /** A section of the dev panel. */

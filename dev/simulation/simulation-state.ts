@@ -26,7 +26,7 @@ const INITIAL_STATE: SimulationState = {
   routeDistanceM: 0,
 };
 
-/** Persisted, so that a reload behaves like a crash: the clock and the boat carry on. */
+/** Persisted, so that a reload behaves like a crash: the clock and position are kept. */
 export const simulationState = createStore<SimulationState>()(
   persist(() => INITIAL_STATE, {
     name: 'dev/simulation',

@@ -1,4 +1,4 @@
-export interface CompassPoint {
+interface CompassPoint {
   abbreviation: string;
   name: string;
 }

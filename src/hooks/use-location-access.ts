@@ -9,7 +9,7 @@ import { useServices } from './use-runtime';
 // Android's quick settings switch location off without sending the app any event.
 const POLL_INTERVAL_MS = 1500;
 
-export interface LocationAccessControls {
+interface LocationAccessControls {
   /** Null until the first check completes. */
   access: LocationAccess | null;
   requestAccess: () => void;
@@ -39,11 +39,11 @@ export function useLocationAccess(): LocationAccessControls {
   const [requestAccess] = useAsyncAction(async () => {
     setSystemAccess(await location.requestAccess());
     setHasRequested(true);
-  }, 'Could not ask for your location. Allow it in your phone’s settings.');
+  }, 'Couldn’t ask for your location. Allow it in your phone’s settings.');
 
   const [openSettings] = useAsyncAction(
     () => location.openSettings(access ?? 'denied'),
-    'Could not open settings. Open them from your home screen and choose Wakeline.',
+    'Couldn’t open settings. Open them from your home screen and choose Wakeline.',
   );
 
   return { access, requestAccess, openSettings };

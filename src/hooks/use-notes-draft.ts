@@ -40,7 +40,7 @@ export function useNotesDraft({ id, notes }: Session): NotesDraft {
         () => {
           unsavedText.current ??= text;
           setHasSaveFailed(true);
-          showToast('Your notes were not saved. Free up some space on your phone.');
+          showToast('Your notes weren’t saved. Free up some space on your phone.');
         },
       );
   }, [sessionStore, id, showToast]);

@@ -7,7 +7,7 @@ import { useAsyncAction } from './use-async-action';
 /** Returns themed props for a RefreshControl that spins until `refreshContent` settles. */
 export function usePullToRefresh(refreshContent: () => Promise<unknown>): RefreshControlProps {
   const { colors } = useTheme();
-  const [onRefresh, refreshing] = useAsyncAction(refreshContent, 'Could not refresh. Try again.');
+  const [onRefresh, refreshing] = useAsyncAction(refreshContent, 'Couldn’t refresh. Try again.');
   return {
     onRefresh,
     refreshing,

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useAsyncAction } from './use-async-action';
 import { useRuntime } from './use-runtime';
 
-export interface RecordingCompletion {
+interface RecordingCompletion {
   saveRecording: () => void;
   discardRecording: () => void;
   isSaving: boolean;
@@ -22,7 +22,7 @@ export function useRecordingCompletion(): RecordingCompletion {
   const [discardRecording] = useAsyncAction(async () => {
     await recorder.discardRecording();
     router.dismissTo('/record');
-  }, 'Could not discard this paddle. Try again.');
+  }, 'Couldn’t discard this paddle. Try again.');
 
   return { saveRecording, discardRecording, isSaving };
 }

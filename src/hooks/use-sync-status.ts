@@ -15,7 +15,7 @@ export function useSyncStatus(): SyncStatus {
   const { sync } = useRuntime();
   return computeSyncStatus({
     accountStatus: useAccountState().status,
-    syncState: useStore(sync.state),
+    engineState: useStore(sync.state),
     isOnline: useIsOnline(),
     queuedCount: useQueuedCount(),
   });

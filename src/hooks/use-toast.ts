@@ -1,7 +1,7 @@
 import { createContext, use } from 'react';
 
 export const STORAGE_ERROR_MESSAGE =
-  'That change was not saved. Free up some space on your phone and try again.';
+  'That change wasn’t saved. Free up some space on your phone and try again.';
 
 export type ToastKind = 'error' | 'success';
 export type ShowToast = (message: string, kind?: ToastKind) => void;

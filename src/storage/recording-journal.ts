@@ -19,7 +19,7 @@ export function buildJournalChunkKey(recordingId: string, chunkIndex: number): s
 }
 
 /** The part of a journal that an earlier process wrote. */
-export interface JournalPrefix {
+interface JournalPrefix {
   pointCount: number;
   nextChunkIndex: number;
   readableChunkKeys: readonly string[];

@@ -9,7 +9,7 @@ import type { KeyValueStorage } from '@/services/key-value-storage/key-value-sto
 import { buildHeaderKey, buildJournalChunkKey, RecordingJournal } from './recording-journal';
 import { listChildSegments } from './storage-keys';
 
-export interface StoredRecording {
+interface StoredRecording {
   /** Null when the stored header fails validation. */
   header: RecordingHeader | null;
   /** The points of every readable chunk. */

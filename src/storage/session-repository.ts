@@ -7,7 +7,7 @@ import type { KeyValueStorage } from '@/services/key-value-storage/key-value-sto
 
 import { buildKey, listChildSegments } from './storage-keys';
 
-export interface StoredRecords {
+interface StoredRecords {
   records: Map<string, SessionRecord>;
   /** Summaries that fail validation. They stay in storage. */
   unreadableIds: string[];

@@ -1,5 +1,5 @@
 /** The colours of text and icons. Each is a 6-digit hex value with 4.5:1 contrast on cards. */
-export interface ForegroundColors {
+interface ForegroundColors {
   textPrimary: string;
   textSecondary: string;
   accent: string;
@@ -12,7 +12,7 @@ export interface ForegroundColors {
   personalBest: string;
 }
 
-export interface ThemeColors extends ForegroundColors {
+interface ThemeColors extends ForegroundColors {
   /** Text on a surface that is filled with a foreground colour. */
   textOnAccent: string;
   background: string;

@@ -17,9 +17,9 @@ import { WatchSync } from './watch/watch-sync';
 import { WeatherMonitor } from './weather/weather-monitor';
 import type { BackgroundWorkflow } from './workflow';
 
-export type LoadStatus = 'loading' | 'ready' | 'failed';
+type LoadStatus = 'loading' | 'ready' | 'failed';
 
-/** Every store and workflow of the app. The entry point creates one, outside React. */
+/** The stores and long-lived workflows. The entry point creates one, outside React. */
 export class AppRuntime {
   readonly loadStatus = createStore<LoadStatus>(() => 'loading');
   readonly settingsStore: SettingsStore;

@@ -6,7 +6,7 @@ import type { WorkflowContext } from './workflow';
 const FIRST_ERROR_DELAY_MS = 10_000;
 const MAX_ERROR_DELAY_MS = 15 * 60_000;
 
-export interface SessionJob {
+interface SessionJob {
   /** True when the session's record holds work that can be done now. */
   isReady: (session: Session) => boolean;
   /** Returns the delay before the session's next step, or null when `isReady` has become false. */

@@ -54,6 +54,6 @@ describe('acceptance check 8: GPX export', () => {
 
     await pressButton('Export GPX');
 
-    expect(screen.getByText(/^Could not export this paddle/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Couldn’t export this paddle/)).toBeOnTheScreen();
   });
 });

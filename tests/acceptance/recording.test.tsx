@@ -4,7 +4,7 @@ import { advanceTimers, pressButton, renderApp } from '@tests/support/render-app
 import { createFixes } from '@tests/support/test-data';
 import { deliverFixes, startTestRuntime } from '@tests/support/test-runtime';
 
-async function recordOneKilometre() {
+async function recordOneKilometer() {
   const { services } = await renderApp({ path: '/record' });
   await pressButton('Start');
   await act(() => deliverFixes(services, createFixes({ durationSec: 360, speedMps: 1000 / 360 })));
@@ -46,7 +46,7 @@ describe('acceptance check 2: permission denied', () => {
 
 describe('acceptance check 3: phone session', () => {
   it('shows 1.00 km, 6:00 /km, a pace-coloured track and no stroke count', async () => {
-    await recordOneKilometre();
+    await recordOneKilometer();
 
     await finishRecording();
 
@@ -59,7 +59,7 @@ describe('acceptance check 3: phone session', () => {
 
 describe('acceptance check 4: flags', () => {
   it('shows the flag on the live map', async () => {
-    await recordOneKilometre();
+    await recordOneKilometer();
 
     await dropFlag('Heron');
 
@@ -69,7 +69,7 @@ describe('acceptance check 4: flags', () => {
   });
 
   it('shows the flag on the saved map and in the detail list', async () => {
-    await recordOneKilometre();
+    await recordOneKilometer();
     await dropFlag('Heron');
 
     await finishRecording();

@@ -99,7 +99,7 @@ describe('Watch settings', () => {
     expect(services.fileSharing.sharedFiles).toMatchObject([{ parts: ['{"version":1,'] }]);
   });
 
-  it('offers Retry after a link error', async () => {
+  it('offers "Try again" after a link error', async () => {
     const { services } = await renderApp({ path: '/settings' });
     services.watchLink.isFailing = true;
     await connectWatch(services);

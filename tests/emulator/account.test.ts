@@ -84,7 +84,7 @@ describe('account deletion', () => {
     expect(await findDocumentPaths(uid)).toEqual([]);
   });
 
-  it('ends the sign-in for good', async () => {
+  it('rejects a later sign-in', async () => {
     await device.account.deleteAccount(credentials.password);
 
     await expect(device.account.signIn(credentials)).rejects.toMatchObject({

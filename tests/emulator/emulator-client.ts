@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { setTimeout as waitForTimeout } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { deleteApp, getApps, initializeApp } from 'firebase/app';
 import { createUserWithEmailAndPassword, getAuth } from 'firebase/auth';
@@ -34,7 +34,7 @@ export async function createSignedInClient() {
 
 // The emulators close a connection that is idle for 5 s. After synchronous work that long, such as
 // loading a test file, fetch would reuse the closed socket unless the event loop runs first.
-beforeAll(() => waitForTimeout(SOCKET_CLOSE_DELAY_MS));
-beforeEach(() => waitForTimeout(SOCKET_CLOSE_DELAY_MS));
+beforeAll(() => sleep(SOCKET_CLOSE_DELAY_MS));
+beforeEach(() => sleep(SOCKET_CLOSE_DELAY_MS));
 
 afterAll(() => Promise.all(getApps().map(deleteApp)));

@@ -153,7 +153,7 @@ describe('two devices with one synced session', () => {
     ]);
   });
 
-  it('syncs notes that end in half an emoji', async () => {
+  it('syncs notes that end in a lone surrogate', async () => {
     await editNotes(first, sessionId, 'Île 🛶 \uD83D');
 
     await syncDevices(first, second);

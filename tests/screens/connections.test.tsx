@@ -115,7 +115,7 @@ describe('the fitness network setting', () => {
 
     await confirmDisconnection();
 
-    expect(screen.getByText(/^Could not disconnect/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Couldn’t disconnect/)).toBeOnTheScreen();
     expect(screen.getByText('Connected')).toBeOnTheScreen();
   });
 });
@@ -140,7 +140,7 @@ describe('Session Detail', () => {
 
     await renderNewSession(runtime);
 
-    expect(screen.getByText('Starts when you are back online')).toBeOnTheScreen();
+    expect(screen.getByText('Starts when you’re back online')).toBeOnTheScreen();
   });
 
   it('asks to reconnect after a revocation, and then uploads', async () => {

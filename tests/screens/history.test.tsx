@@ -97,7 +97,7 @@ describe('Settings', () => {
     const { services } = await renderApp({ path: '/settings' });
     services.storage.isFull = true;
     await pressControl('radio', 'mi');
-    expect(screen.getByText(/That change was not saved/)).toBeOnTheScreen();
+    expect(screen.getByText(/That change wasn’t saved/)).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: 'km' })).toBeChecked();
   });
 });

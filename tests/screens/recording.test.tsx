@@ -66,7 +66,7 @@ describe('Recording', () => {
       'Elapsed: 6:40',
       'Distance: 1.00 km',
       'Current pace: 6:40 /km',
-      'Average pace: 6:40 /km',
+      'Avg pace: 6:40 /km',
     ]) {
       expect(screen.getByLabelText(label)).toBeOnTheScreen();
     }

@@ -50,7 +50,7 @@ describe('flags', () => {
 
     await renameHeronFlag('Grey heron');
 
-    expect(screen.getByText(/^That change was not saved/)).toBeOnTheScreen();
+    expect(screen.getByText(/^That change wasn’t saved/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Label')).toHaveDisplayValue('Grey heron');
   });
 
@@ -154,7 +154,7 @@ describe('Delete', () => {
 
     await confirmDelete();
 
-    expect(screen.getByText(/^Could not delete this paddle/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Couldn’t delete this paddle/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Distance: 1.00 km')).toBeOnTheScreen();
   });
 

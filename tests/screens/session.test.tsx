@@ -126,7 +126,7 @@ describe('share image', () => {
 
     await pressButton('Share image');
 
-    expect(screen.getByText(/^Could not share the image/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Couldn’t share the image/)).toBeOnTheScreen();
   });
 });
 

@@ -55,7 +55,7 @@ test('fitness network setting', async ({ app, page }) => {
   await findText(page, 'Health').click();
   await setOnline(page, false);
   await signIn(page);
-  await captureSettings(app, 'connections-unreachable', 'Could not check the connection');
+  await captureSettings(app, 'connections-unreachable', 'Couldn’t check the connection');
 
   await setOnline(page, true);
   await captureSettings(app, 'connections-disconnected', 'Not connected');
@@ -114,7 +114,7 @@ test('session upload states', async ({ app, page }) => {
   await captureSession(app, 'upload-uploading', 'Uploading…');
 
   await setOnline(page, false);
-  await captureSession(app, 'upload-offline', 'Starts when you are back online');
+  await captureSession(app, 'upload-offline', 'Starts when you’re back online');
 
   await setFakeState(page, 'fitnessNetwork', { uploadBehavior: 'succeed' });
   await setOnline(page, true);

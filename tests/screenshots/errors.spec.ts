@@ -25,5 +25,6 @@ test('a setting that cannot be saved', async ({ app, page }) => {
   await app.openRoute('/settings');
   await page.evaluate(() => wakelineDev.setStorageFull(true));
   await page.getByRole('radio', { name: 'mi', exact: true }).click();
+  await app.expectText(/^That change wasn’t saved/);
   await app.captureScreen('error-toast');
 });

@@ -5,7 +5,7 @@ const STATES = [
   ['denied', { access: 'denied' }, 'Location is off for Wakeline'],
   ['approximate', { access: 'approximate' }, 'Precise location is off'],
   ['services-off', { access: 'servicesOff' }, 'Location services are off'],
-  ['searching', { access: 'granted', signal: 'none' }, 'Searching for GPS'],
+  ['searching', { access: 'granted', signal: 'none' }, 'Finding GPS'],
   ['weak', { access: 'granted', signal: 'weak' }, 'Weak GPS signal'],
   ['ready', { access: 'granted' }, 'GPS ready'],
 ];

@@ -105,6 +105,7 @@ test('session without GPS', async ({ app }) => {
 test('unreadable and missing sessions', async ({ app, page }) => {
   const corruptValue = (key) => page.evaluate((name) => localStorage.setItem(name, '{'), key);
   await app.openRoute('/session/unknown');
+  await app.expectText('Paddle not found');
   await app.captureScreen('session-missing');
 
   const sessionId = await app.addSampleSession(WATCH_SESSION);
@@ -115,5 +116,6 @@ test('unreadable and missing sessions', async ({ app, page }) => {
 
   await corruptValue(`wakeline/v1/sessions/${sessionId}`);
   await app.openRoute(`/session/${sessionId}`);
+  await app.expectText('Couldn’t read this paddle');
   await app.captureScreen('session-unreadable');
 });

@@ -3,7 +3,7 @@ import { parseGpx } from '@/domain/gpx/parse-gpx';
 
 import { createFixes } from './test-data';
 
-export function formatTrackPoint({ t, lat, lon }, content = '') {
+function formatTrackPoint({ t, lat, lon }, content = '') {
   const time = new Date(t).toISOString();
   return `<trkpt lat="${lat.toFixed(7)}" lon="${lon.toFixed(7)}"><time>${time}</time>${content}</trkpt>`;
 }

@@ -3,7 +3,8 @@ import * as logger from 'firebase-functions/logger';
 
 import { requireUid } from '../callable-request';
 import { firestore } from '../firebase-admin';
-import { FITNESS_NETWORK_SECRETS, revokeConnection } from '../fitness-network/revoke-connection';
+import { FITNESS_NETWORK_SECRETS } from '../fitness-network/network-config';
+import { revokeConnection } from '../fitness-network/revoke-connection';
 import { buildUserPath } from '../sync/documents';
 import { deleteAuthUser } from './auth-users';
 

@@ -5,8 +5,6 @@ import { getConnectionReference, readConnectionDocument } from './connection-doc
 import { readNetworkConfig } from './network-config';
 import { revokeToken } from './network-requests';
 
-export { FITNESS_NETWORK_SECRETS } from './network-config';
-
 /** Revokes the tokens of user `uid` at the network. Deletes the documents even when that fails. */
 export async function revokeConnection(uid: string): Promise<void> {
   try {

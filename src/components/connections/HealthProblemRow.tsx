@@ -27,8 +27,8 @@ const IOS_TEXTS: Record<PermissionProblem, ProblemText> = {
     settingsLabel: 'Open Health',
   },
   unavailable: {
-    title: 'Health is not available',
-    message: 'Apple Health cannot be used on this device.',
+    title: 'Health isn’t available',
+    message: 'Apple Health can’t be used on this phone.',
   },
 };
 
@@ -54,7 +54,7 @@ export function HealthProblemRow({ problem }: { problem: PermissionProblem }): R
   const [dismissProblem] = useAsyncAction(() => health.dismissProblem(), STORAGE_ERROR_MESSAGE);
   const [openSettings] = useAsyncAction(
     services.health.openSettings,
-    'That screen could not be opened. Open it from your home screen instead.',
+    'That screen couldn’t be opened. Open it from your home screen instead.',
   );
   const { title, message, settingsLabel } = PROBLEM_TEXTS[problem];
   return (

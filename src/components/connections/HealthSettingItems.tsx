@@ -14,7 +14,7 @@ export function HealthSettingItems(): ReactNode {
   const permissionProblem = useStore(health.state, (state) => state.permissionProblem);
   const [setHealthEnabled, isPending] = useAsyncAction(
     (isEnabled: boolean) => (isEnabled ? health.enableHealth() : health.disableHealth()),
-    'The Health setting could not be changed. Try again.',
+    'The Health setting couldn’t be changed. Try again.',
   );
   return (
     <>

@@ -16,7 +16,7 @@ const FAILURE_MESSAGES: Record<AuthorizationFailure, string> = {
   declined: 'Not connected, because access was declined.',
   missingScope:
     'Wakeline needs permission to upload activities. Connect again and leave that box ticked.',
-  invalid: 'That approval has expired or was not meant for this account. Connect again.',
+  invalid: 'That approval has expired or wasn’t meant for this account. Connect again.',
 };
 
 export function NetworkConnectionItem(): ReactNode {
@@ -29,12 +29,12 @@ export function NetworkConnectionItem(): ReactNode {
     const result = await networkConnection.connectNetwork();
     if (result === 'connected') showToast(`Connected to ${networkName}.`, 'success');
     else if (result !== 'cancelled') showToast(FAILURE_MESSAGES[result]);
-  }, 'Could not connect. Check that you are online and try again.');
+  }, 'Couldn’t connect. Check that you’re online and try again.');
 
   const [disconnect, isDisconnecting] = useAsyncAction(() => {
     setIsConfirming(false);
     return networkConnection.disconnectNetwork();
-  }, 'Could not disconnect. Check that you are online and try again.');
+  }, 'Couldn’t disconnect. Check that you’re online and try again.');
 
   const itemPropsByStatus: Record<ConnectionStatus, Partial<ListItemProps>> = {
     notConfigured: { subtitle: 'Not set up in this version of Wakeline', tone: 'textSecondary' },
@@ -45,7 +45,7 @@ export function NetworkConnectionItem(): ReactNode {
     },
     checking: { subtitle: 'Checking…', accessory: <BusyIndicator /> },
     unreachable: {
-      subtitle: 'Could not check the connection',
+      subtitle: 'Couldn’t check the connection',
       actionLabel: 'Try again',
       onPress: () => void networkConnection.refreshConnection(),
     },
@@ -81,7 +81,7 @@ export function NetworkConnectionItem(): ReactNode {
         <ConfirmDialog
           icon="link-variant-off"
           title={`Disconnect ${networkName}?`}
-          message="Uploads stop on all your phones. Paddles you have already uploaded are not removed."
+          message="Uploads stop on all your phones. Paddles you have already uploaded aren’t removed."
           confirmLabel="Disconnect"
           onConfirm={disconnect}
           onDismiss={() => setIsConfirming(false)}

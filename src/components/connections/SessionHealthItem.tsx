@@ -39,7 +39,7 @@ export function SessionHealthItem({ session }: { session: Session }): ReactNode 
       <HealthItem
         title="Not saved to Health yet"
         subtitle="Wakeline will keep trying"
-        actionLabel="Try now"
+        actionLabel="Try again"
         onPress={() => health.retryWrites()}
       />
     );

@@ -55,7 +55,7 @@ function getConnectPrompt(conditions: UploadConditions): string | undefined {
   const prompts: Partial<Record<ConnectionStatus, string>> = {
     signedOut: 'Sign in to Wakeline first',
     checking: 'Checking the connection…',
-    unreachable: 'Could not check the connection',
+    unreachable: 'Couldn’t check the connection',
     disconnected: `Connect ${getNetworkName(conditions)} first`,
     revoked: `Reconnect ${getNetworkName(conditions)} first`,
   };
@@ -63,7 +63,7 @@ function getConnectPrompt(conditions: UploadConditions): string | undefined {
 }
 
 function getPendingReason({ uploadAttemptCount }: Session, conditions: UploadConditions): string {
-  if (!conditions.isOnline) return 'Starts when you are back online';
+  if (!conditions.isOnline) return 'Starts when you’re back online';
   if (conditions.isRateLimited) {
     return `${getNetworkName(conditions)} is busy. Trying again within 15 minutes.`;
   }

@@ -22,7 +22,7 @@ export function HistoryHeader(): ReactNode {
         <NoticeCard
           icon="file-alert-outline"
           title={`${formatCount(unreadableCount, 'paddle')} can’t be fully read`}
-          message="The damaged data stays on this phone, and your other paddles are not affected."
+          message="The damaged data stays on this phone, and your other paddles aren’t affected."
         />
       )}
     </>

@@ -39,8 +39,8 @@ export const SessionRow = memo(function SessionRow({
   const duration = formatDuration(session.movingSec);
   const pace = formatPace(session.avgPaceSecPerKm, paceUnit);
   const quantities = [joinQuantity(distance), duration, joinQuantity(pace)];
-  const isCrowded = quantities.join('').length > MAX_REGULAR_CHARACTER_COUNT;
-  const textSize = { fontSize: (isNarrow ? 22 : 26) - (isCrowded ? 5 : 0), maxFontScale: 1 };
+  const hasLongValues = quantities.join('').length > MAX_REGULAR_CHARACTER_COUNT;
+  const textSize = { fontSize: (isNarrow ? 22 : 26) - (hasLongValues ? 5 : 0), maxFontScale: 1 };
 
   const heading = (
     <View style={styles.heading}>

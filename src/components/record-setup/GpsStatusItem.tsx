@@ -43,7 +43,7 @@ export function GpsStatusItem(): ReactNode {
     return (
       <ListItem
         icon="crosshairs"
-        title="Searching for GPS"
+        title="Finding GPS"
         subtitle="You can start now. Your route begins once GPS is found."
         accessory={<ActivityIndicator color={colors.accent} />}
       />

@@ -12,7 +12,7 @@ export function StartButton({ disabled }: { disabled: boolean }): ReactNode {
   const [startRecording, isStarting] = useAsyncAction(async () => {
     await recorder.startRecording(lastPaddleType, startDelaySec);
     router.navigate('/recording');
-  }, 'GPS could not start. Check that location is on, then try again.');
+  }, 'GPS couldn’t start. Check that location is on, then try again.');
 
   return (
     <Button

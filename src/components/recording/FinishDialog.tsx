@@ -36,7 +36,7 @@ export function FinishDialog({
   if (isShortRecording(recording, endTime)) {
     const message = hasRoute(recording)
       ? 'It lasted less than a minute.'
-      : 'GPS did not record a route for it.';
+      : 'GPS didn’t record a route for it.';
     return (
       <Dialog
         icon="timer-sand"

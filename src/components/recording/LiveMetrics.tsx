@@ -24,7 +24,7 @@ export function LiveMetrics({ recording, elapsedSec, isMoving }: LiveMetricsProp
     label: 'Current pace',
     ...formatPace(isMoving ? recording.currentPaceSecPerKm : null, paceUnit),
   };
-  const averagePace = { label: 'Average pace', ...formatPace(recording.avgPaceSecPerKm, paceUnit) };
+  const averagePace = { label: 'Avg pace', ...formatPace(recording.avgPaceSecPerKm, paceUnit) };
   const cellProps = { align: 'center', fontSize: isShort ? 46 : 60, style: styles.cell } as const;
 
   const totalsRow = (

@@ -35,7 +35,7 @@ export function PositionDialog({ position, now, onClose }: PositionDialogProps):
     return textSharing.shareText(
       `My position at ${fixTime}: ${latitude}, ${longitude} (${decimalDegrees})${accuracy}`,
     );
-  }, 'Could not share your position. You can still read it out.');
+  }, 'Couldn’t share your position. You can still read it out.');
 
   return (
     <Dialog icon="crosshairs-gps" title="Your position" onDismiss={onClose}>

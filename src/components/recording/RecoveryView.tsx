@@ -28,13 +28,13 @@ export function RecoveryView({ recording }: { recording: RecordingSnapshot }): R
   const { saveRecording, discardRecording, isSaving } = useRecordingCompletion();
   const [isSaveRequested, setIsSaveRequested] = useState(false);
   const { lastEventTime } = recording;
-  const isShort = isShortRecording(recording, lastEventTime);
+  const needsDiscardPrompt = isShortRecording(recording, lastEventTime);
 
   const [resumeRecording, isResuming] = useAsyncAction(async () => {
     // An "Allow once" grant ends with the process.
     await services.location.requestAccess();
     await recorder.recoverRecording();
-  }, 'GPS could not start. Allow location for Wakeline in your phone’s settings, or save this paddle.');
+  }, 'GPS couldn’t start. Allow location for Wakeline in your phone’s settings, or save this paddle.');
 
   return (
     <ScrollScreen
@@ -51,7 +51,7 @@ export function RecoveryView({ recording }: { recording: RecordingSnapshot }): R
             variant="secondary"
             label="Save"
             isBusy={isSaving}
-            onPress={isShort ? () => setIsSaveRequested(true) : saveRecording}
+            onPress={needsDiscardPrompt ? () => setIsSaveRequested(true) : saveRecording}
             style={styles.cell}
           />
           <Button

@@ -13,13 +13,12 @@ import { useLayoutSize } from '@/hooks/use-layout-size';
 import { useTheme } from '@/themes/theme-context';
 import { spacing } from '@/themes/tokens';
 
-import { MapCanvas, ROUTE_STROKE } from './MapCanvas';
+import { MapCanvas, ROUTE_STROKE, ROUTE_WIDTH_PX } from './MapCanvas';
 import { MapFlags } from './MapFlags';
 import { PositionMarker, StartMarker } from './MapMarkers';
 import { listOrnamentBoxes, MapOrnaments } from './MapOrnaments';
 
 const ESTIMATED_SIZE = { width: 340, height: 220 };
-const ROUTE_WIDTH_PX = 4.5;
 
 interface LiveMapLayersProps {
   recording: RecordingSnapshot;

@@ -8,6 +8,7 @@ import { convertToPixels, type Viewport } from '@/domain/map/viewport';
 import { useSettings } from '@/hooks/use-settings';
 import { useTheme } from '@/themes/theme-context';
 
+export const ROUTE_WIDTH_PX = 4.5;
 export const ROUTE_STROKE = {
   fill: 'none',
   strokeLinecap: 'round',

@@ -38,7 +38,7 @@ export function describeMap({ flags }: MapContent): string {
   return `Map of the route, coloured by pace, with ${formatCount(flags.length, 'flag')}`;
 }
 
-/** Everything that is fixed to the ground: the grid, the route, the flags and the cursor. */
+/** The layers that pan and zoom: the grid, the route, the flags and the cursor. */
 export const RouteLayers = memo(function RouteLayers({
   content: { route, flags, wind, highlightedFlagId, cursor },
   viewport,

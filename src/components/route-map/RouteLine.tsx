@@ -4,10 +4,9 @@ import { Path } from 'react-native-svg';
 import { formatBandPaths, type RouteDrawing } from '@/domain/map/route-geometry';
 import { useTheme } from '@/themes/theme-context';
 
-import { ROUTE_STROKE } from './MapCanvas';
+import { ROUTE_STROKE, ROUTE_WIDTH_PX } from './MapCanvas';
 import { FinishMarker, StartMarker } from './MapMarkers';
 
-const ROUTE_WIDTH_PX = 4.5;
 const ROUTE_OFFSET_PX = 2;
 
 /** The SVG elements of a saved route: one path for each pace band, and its two ends. */

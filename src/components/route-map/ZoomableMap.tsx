@@ -26,7 +26,7 @@ interface MeasuredMapProps {
   size: Size;
 }
 
-/** One drawing of the map. A transform keeps it under the fingers until the next one replaces it. */
+/** One drawing of the map. A transform aligns it with `camera` until the next one replaces it. */
 function MapDrawing({
   content,
   size,

@@ -19,7 +19,7 @@ interface CameraControls {
 }
 
 export interface MapCamera extends CameraControls {
-  /** Follows the fingers on the UI thread. */
+  /** Updated by gestures on the UI thread. */
   camera: SharedValue<Camera>;
   /** The camera that the map was last drawn for. */
   drawnCamera: Camera;

@@ -26,14 +26,14 @@ export function DeleteSessionDialog({
   const showToast = useToast();
   const distance = joinQuantity(formatDistance(session.distanceM, useSettings().distanceUnit));
   const date = getLocalStart(session).format('D MMMM');
-  const scope = session.ownerUid === null ? 'this phone' : 'all your devices';
+  const scope = session.ownerUid === null ? 'this phone' : 'all your phones';
 
   const deleteSession = (): void => {
     onClose();
     onConfirm?.();
     sessionStore
       .deleteSession(session.id)
-      .then(onDeleted, () => showToast('Could not delete this paddle. Try again.'));
+      .then(onDeleted, () => showToast('Couldn’t delete this paddle. Try again.'));
   };
 
   return (

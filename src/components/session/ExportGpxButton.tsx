@@ -29,7 +29,7 @@ export function ExportGpxButton({ session, series }: ExportGpxButtonProps): Reac
     const file = fileSharing.createFile(formatGpxFileName(session), GPX_FILE_TYPE);
     file.appendContent(writeGpx(session, series));
     await file.openShareSheet();
-  }, 'Could not export this paddle. Check that your phone has free space, then try again.');
+  }, 'Couldn’t export this paddle. Check that your phone has free space, then try again.');
 
   return (
     <Button

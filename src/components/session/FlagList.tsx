@@ -31,7 +31,7 @@ export function FlagList({ session, timeline, onShowFlag }: FlagListProps): Reac
   const editedFlag = session.flags.find(({ id }) => id === editedFlagId);
   if (session.flags.length === 0) return null;
 
-  const formatPosition = ({ t }: Flag): string =>
+  const formatTimeAndDistance = ({ t }: Flag): string =>
     timeline
       ? formatTimelinePosition(timeline, t, distanceUnit)
       : formatDuration((t - Date.parse(session.startedAt)) / 1000);
@@ -43,7 +43,7 @@ export function FlagList({ session, timeline, onShowFlag }: FlagListProps): Reac
         icon="flag-variant"
         tone="textPrimary"
         title={formatFlagLabel(flag, index)}
-        subtitle={formatPosition(flag)}
+        subtitle={formatTimeAndDistance(flag)}
         accessibilityHint={onShowFlag && 'Shows this flag on the map'}
         accessory={<View style={styles.buttonSpace} />}
         onPress={onShowFlag && (() => onShowFlag(flag.id))}

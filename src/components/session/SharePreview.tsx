@@ -53,7 +53,7 @@ export function SharePreview({ session, route, onClose }: SharePreviewProps): Re
         </View>
         {status === 'failed' && (
           <AppText variant="caption" color="danger" role="alert" align="center">
-            Could not share the image. Check that your phone has free space, then try again.
+            Couldn’t share the image. Check that your phone has free space, then try again.
           </AppText>
         )}
         <Button

@@ -12,7 +12,7 @@ import { openHistory } from './open-history';
 const MISSING_STATE = {
   icon: 'map-marker-question-outline',
   title: 'Paddle not found',
-  message: 'It may have been deleted here or on another device, or belong to another account.',
+  message: 'It may have been deleted here or on another phone, or belong to another account.',
 } as const;
 
 const UNREADABLE_STATE = {
@@ -29,7 +29,7 @@ export function UnavailableSession({ sessionId }: { sessionId: string }): ReactN
   return (
     <ScrollScreen header={<NavigationHeader title="Paddle" />}>
       <EmptyState {...(isUnreadable ? UNREADABLE_STATE : MISSING_STATE)}>
-        <Button label="Go to History" onPress={openHistory} />
+        <Button label="View History" onPress={openHistory} />
       </EmptyState>
     </ScrollScreen>
   );

@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { openHistory } from '@/components/session/open-history';
 import { Button } from '@/components/ui/Button';
 import { NavigationHeader } from '@/components/ui/NavigationHeader';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
@@ -50,7 +50,7 @@ export function ImportScreen(): ReactNode {
 
   const footer = results.some((result) => 'session' in result) ? (
     <>
-      <Button label="View History" onPress={() => router.dismissTo('/')} />
+      <Button label="View History" onPress={openHistory} />
       <Button variant="text" label="Choose more files" {...pickerProps} />
     </>
   ) : (

@@ -8,7 +8,7 @@ import { radii, spacing } from '@/themes/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
-export interface BadgeProps {
+interface BadgeProps {
   label: string;
   icon?: IconName;
   tone?: Tone;

@@ -1,6 +1,8 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { clampValue } from '@/domain/clamp';
+
 import { IconButton } from './IconButton';
 import { QuantityText } from './QuantityText';
 
@@ -28,7 +30,7 @@ export function Stepper({
   onChange,
 }: StepperProps): ReactNode {
   const [heldDelta, setHeldDelta] = useState(0);
-  const addDelta = (delta: number): number => Math.min(max, Math.max(min, value + delta));
+  const addDelta = (delta: number): number => clampValue(value + delta, min, max);
   const repeatedValue = addDelta(heldDelta);
 
   useEffect(() => {

@@ -40,7 +40,7 @@ export function WatchSettings(): ReactNode {
         <StepperItem
           title="Alert after"
           valueName="grace period"
-          unit="sec"
+          unit="s"
           {...ALERT_GRACE_RANGE_SEC}
           step={GRACE_STEP_SEC}
           value={alertGraceSec}

@@ -11,7 +11,7 @@ const STATUS_ITEMS: Record<WatchStatus, ListItemProps> = {
     icon: 'link-variant-off',
     tone: 'textSecondary',
     title: 'Watch not available',
-    subtitle: 'This device can’t pair with a watch',
+    subtitle: 'This phone can’t pair with a watch',
   },
   unpaired: {
     icon: 'watch',
@@ -48,7 +48,7 @@ export function WatchStatusItem(): ReactNode {
       tone="warning"
       title="Watch didn’t sync"
       subtitle="It keeps your paddles until it does"
-      actionLabel="Retry"
+      actionLabel="Try again"
       onPress={() => void watch.syncWatch()}
     />
   );

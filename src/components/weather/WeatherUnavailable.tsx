@@ -17,7 +17,7 @@ const EXPLANATIONS: Record<WeatherProblem, ComponentProps<typeof EmptyState>> = 
     icon: 'cloud-alert-outline',
     tone: 'warning',
     title: 'No forecast yet',
-    message: 'The weather service did not answer. Try again in a moment.',
+    message: 'The weather service didn’t answer. Try again in a moment.',
   },
   noPosition: {
     icon: 'crosshairs-question',
@@ -39,7 +39,7 @@ export function WeatherUnavailable({ problem }: { problem: WeatherProblem }): Re
   const { weather } = useRuntime();
   const [refreshWeather, isRefreshing] = useAsyncAction(
     () => weather.refreshWeather(),
-    'Could not get the forecast. Try again.',
+    'Couldn’t get the forecast. Try again.',
   );
   return (
     <EmptyState {...EXPLANATIONS[problem]}>

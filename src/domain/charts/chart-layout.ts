@@ -22,7 +22,7 @@ export interface ValueAxis {
 }
 
 /** A chart in pixels. */
-export interface ChartLayout {
+interface ChartLayout {
   linePath: string;
   areaPath: string;
   /** For each cursor index, the top of the cursor's line. */

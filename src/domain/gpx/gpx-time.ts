@@ -24,7 +24,7 @@ export function parseGpxTime(timeText: string): number {
   return Date.UTC(+year, +month - 1, +day, +hour, +minute, +second) + fractionMs - offsetMs;
 }
 
-/** Returns the offset of a local time. Returns null for UTC, which says nothing about the place. */
+/** Returns the offset of a local time. Returns null for UTC, which implies no time zone. */
 export function parseLocalOffsetMin(timeText: string): number | null {
   const offsetText = TIME_PATTERN.exec(timeText)?.at(-1);
   const offsetMin = offsetText ? parseOffsetMin(offsetText) : 0;

@@ -5,7 +5,7 @@ import type { Flag, PaddleType, Session } from '../session/session';
 import { formatSessionTitle, getLocalDate } from '../session/session-labels';
 import { splitIntoSegments } from '../track/segments';
 
-export const GPX_TRACK_TYPES: Record<PaddleType, string> = {
+const GPX_TRACK_TYPES: Record<PaddleType, string> = {
   kayak: 'kayaking',
   crew: 'rowing',
   sup: 'stand_up_paddleboarding',

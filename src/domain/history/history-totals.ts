@@ -19,7 +19,7 @@ export interface WeekTotals extends SessionTotals {
   todayIndex: number;
 }
 
-export interface MonthGroup {
+interface MonthGroup {
   /** `YYYY-MM`. */
   month: string;
   sessions: Session[];

@@ -13,7 +13,7 @@ const FITTED_CAMERA = { x: 0, y: 0, metersPerPixel: 10 };
 const FITTED_VIEWPORT = createViewport(FITTED_CAMERA, SIZE);
 
 describe('zoomCamera', () => {
-  it('keeps the ground under the focus in position', () => {
+  it('keeps the projected point at focus fixed', () => {
     const camera = zoomCamera(FITTED_CAMERA, 4, { x: 300, y: 100 }, FITTED_VIEWPORT);
 
     expect(convertToPixels({ x: 1000, y: -2000 }, createViewport(camera, SIZE))).toEqual({
@@ -32,7 +32,7 @@ describe('zoomCamera', () => {
 });
 
 describe('panCamera', () => {
-  it('moves the ground with the finger', () => {
+  it('moves the centre opposite to offsetPx', () => {
     expect(panCamera(FITTED_CAMERA, { x: 30, y: -20 }, FITTED_VIEWPORT)).toMatchObject({
       x: -300,
       y: 200,

@@ -14,7 +14,7 @@ const MAX_DRAWING_OFFSET_PX = 40;
 export type Camera = { x: number; y: number; metersPerPixel: number };
 
 /** A scale about the view's centre, followed by a translation in pixels. */
-export interface DrawingTransform {
+interface DrawingTransform {
   translateX: number;
   translateY: number;
   scale: number;

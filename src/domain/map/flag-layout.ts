@@ -29,7 +29,7 @@ export interface LabelObstacles {
 }
 
 /** A flag whose `anchor` is in pixels. */
-export interface FlagPin {
+interface FlagPin {
   id: string;
   label: string;
   anchor: PlanarPoint;

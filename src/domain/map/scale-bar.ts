@@ -3,7 +3,7 @@ import { DISTANCE_UNIT_METERS, formatInteger, SHORT_DISTANCE_UNITS } from '../un
 
 const MAX_BAR_LENGTH_PX = 90;
 
-export interface ScaleBar {
+interface ScaleBar {
   /** Also the spacing of the map's grid. */
   lengthPx: number;
   label: string;

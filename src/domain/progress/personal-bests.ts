@@ -14,7 +14,7 @@ export interface CategoryResult {
   value: number;
 }
 
-export interface PersonalBest {
+interface PersonalBest {
   category: BestCategory;
   /** Undefined until a session is long enough for the category. */
   result: CategoryResult | undefined;

@@ -6,7 +6,7 @@ import { formatHoursAndMinutes } from '../units';
 
 const DAY_MS = 86_400_000;
 
-export type Daylight =
+type Daylight =
   { nextEvent: 'sunrise' | 'sunset'; remainingSec: number } | { nextEvent: null; isSunUp: boolean };
 
 /** Returns the next sunrise or sunset at `position`, which can be on the next calendar day. */

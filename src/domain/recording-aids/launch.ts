@@ -10,7 +10,7 @@ const AT_LAUNCH_RADIUS_M = 30;
 const MAX_SHORT_DISTANCE_M = 300;
 
 /** The straight line from the boat to where the recording started. */
-export interface LaunchVector {
+interface LaunchVector {
   distanceM: number;
   bearingDeg: number;
 }

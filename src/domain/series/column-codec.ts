@@ -1,5 +1,5 @@
 /** A value and the number of consecutive rows that have it. */
-export type Run = [value: number, length: number];
+type Run = [value: number, length: number];
 
 /** Rounds each row's value to an integer and returns its difference from the previous one. */
 export function encodeDeltas<Row>(rows: readonly Row[], getValue: (row: Row) => number): number[] {

@@ -101,7 +101,6 @@ export type PaddleType = z.infer<typeof paddleTypeSchema>;
 export type Flag = z.infer<typeof flagSchema>;
 export type Wind = z.infer<typeof windSchema>;
 export type SyncedSession = z.infer<typeof syncedSessionSchema>;
-export type SyncedTombstone = z.infer<typeof syncedTombstoneSchema>;
 export type DeviceFields = z.infer<typeof deviceFieldsSchema>;
 /** A session's summary. Its series are stored separately, in `chunkCount` chunks. */
 export type Session = z.infer<typeof sessionSchema>;

@@ -60,7 +60,7 @@ describe('validateEntries', () => {
     });
   });
 
-  it('replaces half an emoji and keeps a whole one', () => {
+  it('replaces a lone surrogate and keeps a surrogate pair', () => {
     expect(validateRecord(createEntry({ notes: '🛶 \uD83D' })).notes).toBe('🛶 \uFFFD');
   });
 });

@@ -41,7 +41,7 @@ function findContentError({ record, chunks }: SessionEntry): string | null {
   return chunkIndex === -1 ? null : `chunkIndex ${chunkIndex} failed validation`;
 }
 
-/** Checks the summary and the size limits. It decodes no chunk, so a device can afford it. */
+/** Checks the summary and the size limits. It decodes no chunk, so it is fast on a device. */
 export function parseEntry(value: unknown): EntryResult {
   const { data: entry, error } = sessionEntrySchema.safeParse(value);
   if (error) return { error: { reason: 'invalid', message: z.prettifyError(error) } };

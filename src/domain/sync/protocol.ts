@@ -11,8 +11,8 @@ export const MAX_PUSH_SIZE = 9_000_000;
 export const MAX_CHUNK_SIZE = 1_000_000;
 export const MAX_CHUNK_COUNT = 200;
 export const MAX_PAGE_ENTRY_COUNT = 50;
-/** A session that is larger than this travels in a page of its own. */
-export const TARGET_PAGE_SIZE = 2_000_000;
+/** A session that is larger than this is sent in a page of its own. */
+const TARGET_PAGE_SIZE = 2_000_000;
 export const SYNC_TIMEOUT_SEC = 120;
 
 /** Epoch milliseconds that the server assigns to a write. Strictly increasing for each user. */

@@ -7,7 +7,7 @@ export interface ServerWrite extends ServerRecord {
 }
 
 /** What the server holds for one user. `records` needs only the sessions that are pushed. */
-export interface ServerState {
+interface ServerState {
   records: ReadonlyMap<string, ServerRecord>;
   lastChangedAt: number;
 }

@@ -9,7 +9,7 @@ function replaceLoneSurrogates(text: string): string {
   return text.replace(LONE_SURROGATE, '\uFFFD');
 }
 
-/** A length limit can cut an emoji in half. Firestore stores UTF-8, which cannot encode the half. */
+/** A length limit can leave a lone surrogate. Firestore stores UTF-8, which cannot encode it. */
 function normalizeText(session: SyncedSession): SyncedSession {
   return {
     ...session,

@@ -72,7 +72,7 @@ const newerFileSchema = z.object({ version: z.int().gt(WATCH_FILE_VERSION) });
 
 export type WatchFile = z.infer<typeof watchFileSchema>;
 export type WatchFileFault = 'invalid' | 'newerVersion';
-export type WatchFileResult = { input: SessionInput } | { fault: WatchFileFault };
+type WatchFileResult = { input: SessionInput } | { fault: WatchFileFault };
 
 function decodeRows({ points, cadence, heartRate }: WatchFile): SessionSeries {
   return {
@@ -105,7 +105,7 @@ function createSessionInput(file: WatchFile): SessionInput {
     utcOffsetMin,
     healthSaved,
     energyKcal,
-    // Excess flags or text are no reason to reject a whole paddle.
+    // Excess flags and label text are truncated, so that they do not invalidate the file.
     flags: file.flags
       .slice(0, MAX_FLAG_COUNT)
       .map((flag) => ({ ...flag, label: truncateText(flag.label, MAX_FLAG_LABEL_LENGTH) })),

@@ -15,14 +15,14 @@ interface SunEvent {
   time: number;
 }
 
-export interface DaylightOutlook {
+interface DaylightOutlook {
   title: string;
   subtitle?: string;
 }
 
 export const POLAR_OUTLOOKS: Record<'day' | 'night', DaylightOutlook> = {
-  day: { title: 'Midnight sun', subtitle: 'The sun does not set today' },
-  night: { title: 'Polar night', subtitle: 'The sun does not rise today' },
+  day: { title: 'Midnight sun', subtitle: 'The sun doesn’t set today' },
+  night: { title: 'Polar night', subtitle: 'The sun doesn’t rise today' },
 };
 
 const EVENT_PREFIXES: Record<SunEventName, string> = {

@@ -11,7 +11,7 @@ import type { WindUnit } from './weather-units';
 const TREND_HOUR_COUNT = 6;
 const MIN_TREND_CHANGE_MPS = 1.5;
 
-export interface WindOutlook {
+interface WindOutlook {
   wind: WindReading;
   title: string;
   subtitle: string;

@@ -5,13 +5,12 @@ import type { z } from 'zod';
  * - `unauthenticated`: the server refused a freshly issued token, or nobody is signed in.
  * - Any other value is the code of the function's `HttpsError`, such as `invalid-argument`.
  */
-export type CloudErrorCode = 'unreachable' | 'unauthenticated' | (string & {});
+type CloudErrorCode = 'unreachable' | 'unauthenticated' | (string & {});
 
 export class CloudError extends Error {
   constructor(
     readonly code: CloudErrorCode,
     message: string,
-    readonly details?: unknown,
   ) {
     super(message);
   }

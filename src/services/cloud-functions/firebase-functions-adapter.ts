@@ -17,7 +17,6 @@ function convertCallError(error: unknown): CloudError {
   return new CloudError(
     error.code.replace('functions/', ''),
     error.message.replace(HTTP_STATUS_SUFFIX, ''),
-    error.details,
   );
 }
 

@@ -23,7 +23,7 @@ export interface AccountState {
 
 const userSchema = z.object({ uid: z.string(), email: z.string() });
 
-/** Signs in and out, and keeps the ownership of this device's sessions in step. */
+/** Signs in and out, and updates the `ownerUid` of this device's sessions. */
 export class AccountManager implements BackgroundWorkflow {
   readonly state = createStore<AccountState>(() => ({ status: 'unavailable', user: null }));
   private readonly transitionMutex = new Mutex();

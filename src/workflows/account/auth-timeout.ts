@@ -2,7 +2,7 @@ import { AuthError } from '@/services/auth/auth-service';
 
 import { applyTimeout } from '../timeout';
 
-/** Firebase's own timeout is 60 s, which is too long to watch a spinner. */
+/** Overrides Firebase's 60 s timeout, during which the form would stay busy. */
 const AUTH_TIMEOUT_MS = 15_000;
 
 /** Rejects with a `timeout` AuthError when `request` is still pending after AUTH_TIMEOUT_MS. */

@@ -16,8 +16,8 @@ const permissionProblemSchema = z.enum(['denied', 'unavailable']);
 
 export type PermissionProblem = z.infer<typeof permissionProblemSchema>;
 
-export interface HealthState {
-  /** Why the app turned the setting off. It is stored until the user has dealt with it. */
+interface HealthState {
+  /** Why the app turned the setting off. It is stored until `dismissProblem` is called. */
   permissionProblem: PermissionProblem | null;
   /** True when the latest write failed. */
   hasWriteFailed: boolean;

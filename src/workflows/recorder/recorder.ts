@@ -19,7 +19,7 @@ const WRITE_RETRY_DELAY_MS = 5000;
  * When the system restarts the process during a paddle, fixes keep arriving and nobody sees the
  * recovery prompt. They are recorded if they follow the last event within this time.
  */
-const MAX_UNATTENDED_GAP_MS = 15 * 60_000;
+const MAX_RECOVERY_GAP_MS = 15 * 60_000;
 
 export interface RecorderState {
   recording: RecordingSnapshot | null;
@@ -110,7 +110,7 @@ export class Recorder {
       if (fixes.length === 0) return;
       const sortedFixes = [...fixes].sort((first, second) => first.t - second.t);
       const { active } = this;
-      if (!active || this.isAbandoned(active.recording, sortedFixes[0].t)) {
+      if (!active || this.exceedsRecoveryGap(active.recording, sortedFixes[0].t)) {
         await this.stopTracking();
         return;
       }
@@ -173,9 +173,9 @@ export class Recorder {
     return this.active;
   }
 
-  private isAbandoned(recording: Recording, fixTime: number): boolean {
+  private exceedsRecoveryGap(recording: Recording, fixTime: number): boolean {
     const gapMs = fixTime - recording.getLastEventTime();
-    return this.state.getState().isInterrupted && gapMs > MAX_UNATTENDED_GAP_MS;
+    return this.state.getState().isInterrupted && gapMs > MAX_RECOVERY_GAP_MS;
   }
 
   /** Passes `applyChange` the time of the user's action, not the time at which it gets the mutex. */

@@ -16,6 +16,16 @@ async function startRecording(settings = {}) {
 
 const getAlert = (runtime) => runtime.recordingAids.state.getState().alert;
 
+describe('notification permission', () => {
+  it('is requested once for a recording', async () => {
+    const { services } = await startRecording();
+
+    await deliverFixes(services, createFixes({ durationSec: 10 }));
+
+    expect(services.notifications.permissionRequestCount).toBe(1);
+  });
+});
+
 describe('spoken splits', () => {
   it('are off by default', async () => {
     const { services } = await startRecording();

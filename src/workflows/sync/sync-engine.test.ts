@@ -168,7 +168,7 @@ describe('pull', () => {
     otherDevice = await startSignedInDevice(device);
     const { session, chunks } = createShortSession();
     sessionId = await addSession(otherDevice, {
-      session: { ...session, uploadState: 'failed', uploadAttemptCount: 3 },
+      session: { ...session, uploadState: 'failed', uploadAttemptCount: 3, healthPending: true },
       chunks,
     });
     await syncDevices(otherDevice);

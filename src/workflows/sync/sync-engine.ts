@@ -19,7 +19,7 @@ const RETRY_DELAY_MS = 60_000;
 
 export type SyncFailure = 'unreachable' | 'unauthenticated' | 'server' | 'storage';
 
-export interface SyncState {
+export interface SyncEngineState {
   isSyncing: boolean;
   progress: SyncProgress | null;
   /** Why the last sync ended early. */
@@ -28,7 +28,7 @@ export interface SyncState {
   lastSyncTime: number | null;
 }
 
-const INITIAL_STATE: SyncState = {
+const INITIAL_STATE: SyncEngineState = {
   isSyncing: false,
   progress: null,
   failure: null,
@@ -45,9 +45,9 @@ function classifyError(error: unknown): SyncFailure {
 
 /** Decides when to sync, and runs one sync at a time: a push of the queue, then a pull. */
 export class SyncEngine implements BackgroundWorkflow {
-  readonly state = createStore<SyncState>(() => INITIAL_STATE);
+  readonly state = createStore<SyncEngineState>(() => INITIAL_STATE);
   private readonly syncMutex = new Mutex();
-  private nextSync: Promise<void> | null = null;
+  private queuedSync: Promise<void> | null = null;
   private timer: ReturnType<typeof setTimeout> | undefined;
   private isStarted = false;
 
@@ -86,11 +86,11 @@ export class SyncEngine implements BackgroundWorkflow {
 
   /** Resolves when a sync that started after this call has ended. `state` reports a failure. */
   syncSessions(): Promise<void> {
-    this.nextSync ??= this.syncMutex.runExclusive(() => {
-      this.nextSync = null;
+    this.queuedSync ??= this.syncMutex.runExclusive(() => {
+      this.queuedSync = null;
       return this.runSync();
     });
-    return this.nextSync;
+    return this.queuedSync;
   }
 
   private getActiveUid(): string | null {
@@ -104,7 +104,7 @@ export class SyncEngine implements BackgroundWorkflow {
   }
 
   /** Ignores the result of a sync whose account has signed out. */
-  private publishState(uid: string, changes: Partial<SyncState>): void {
+  private publishState(uid: string, changes: Partial<SyncEngineState>): void {
     if (this.getActiveUid() === uid) this.state.setState(changes);
   }
 

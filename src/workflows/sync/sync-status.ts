@@ -1,5 +1,5 @@
 import type { AccountState } from '../account/account-manager';
-import type { SyncFailure, SyncState } from './sync-engine';
+import type { SyncFailure, SyncEngineState } from './sync-engine';
 import type { SyncProgress } from './sync-run';
 
 export type SyncStatus =
@@ -12,9 +12,9 @@ export type SyncStatus =
   | { kind: 'refused'; refusedCount: number }
   | { kind: 'upToDate'; lastSyncTime: number };
 
-export interface SyncStatusInput {
+interface SyncStatusInput {
   accountStatus: AccountState['status'];
-  syncState: SyncState;
+  engineState: SyncEngineState;
   isOnline: boolean;
   queuedCount: number;
 }
@@ -22,7 +22,7 @@ export interface SyncStatusInput {
 /** Returns the one status that History, Settings and Account show. */
 export function computeSyncStatus(input: SyncStatusInput): SyncStatus {
   const { accountStatus, isOnline, queuedCount } = input;
-  const { isSyncing, progress, failure, refusedSessions, lastSyncTime } = input.syncState;
+  const { isSyncing, progress, failure, refusedSessions, lastSyncTime } = input.engineState;
   if (accountStatus === 'unavailable') return { kind: 'unavailable' };
   if (accountStatus === 'signedOut') return { kind: 'signedOut', queuedCount };
   if (accountStatus === 'expired' || failure === 'unauthenticated') {

@@ -160,7 +160,7 @@ describe('GpxImporter: identity', () => {
     expect(listStatuses(results)).toEqual(['imported', 'duplicate']);
   });
 
-  it('imports a paddle that starts at the same time in another place', async () => {
+  it('imports a paddle that starts at the same time at another position', async () => {
     const results = await importFiles(
       runtime,
       createFiles(KAYAK_GPX, KAYAK_GPX.replaceAll('"-3.', '"-4.')),

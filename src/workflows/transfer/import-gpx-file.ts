@@ -22,7 +22,7 @@ export type ImportOutcome =
   | { status: 'failed'; message: string }
   | { status: 'skipped' | 'cancelled' };
 
-export interface ImportOptions {
+interface ImportOptions {
   signal: AbortSignal;
   /** Supplies the type of a file that names none. Null skips the file. */
   requestPaddleType: () => Promise<PaddleType | null>;

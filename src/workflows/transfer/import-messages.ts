@@ -27,7 +27,7 @@ export function describeGpxFault(fault: GpxFault): string {
     case 'empty':
       return 'This file is empty. Export or download it again.';
     case 'notGpx':
-      return 'This is not a GPX file. Export the paddle as GPX and try again.';
+      return 'This isn’t a GPX file. Export the paddle as GPX and try again.';
     case 'foreignFormat':
       return FOREIGN_FORMAT_MESSAGES[fault.format];
     case 'truncated':

@@ -10,7 +10,7 @@ import type { WorkflowContext } from '../workflow';
 
 const accountConnectionSchema = connectionSchema.extend({ uid: z.string() });
 
-export type AccountConnection = z.infer<typeof accountConnectionSchema>;
+type AccountConnection = z.infer<typeof accountConnectionSchema>;
 
 /** New sessions are still queued while a connection is revoked, and upload after reconnecting. */
 function acceptsUploads({ status }: Connection): boolean {

@@ -15,7 +15,7 @@ import { ConnectionCache } from './connection-cache';
 
 /** `checking` and `unreachable` occur only while this phone has no copy of the connection. */
 export type ConnectionStatus = Connection['status'] | 'signedOut' | 'checking' | 'unreachable';
-export type ConnectResult = 'connected' | 'cancelled' | AuthorizationFailure;
+type ConnectResult = 'connected' | 'cancelled' | AuthorizationFailure;
 
 export interface ConnectionState {
   status: ConnectionStatus;
@@ -47,16 +47,16 @@ export class NetworkConnection implements BackgroundWorkflow {
     const { appLifecycle, auth, connectivity, fitnessNetwork } = this.context.services;
     if (!auth || !fitnessNetwork) return () => undefined;
 
-    const refreshIf = (condition: boolean): void => {
+    const refreshConnectionIf = (condition: boolean): void => {
       if (condition) void this.refreshConnection();
     };
     void this.refreshConnection();
     return combineSubscriptions([
       this.cache.state.subscribe(() => this.publishState()),
-      appLifecycle.addListener(refreshIf),
-      connectivity.addListener(refreshIf),
+      appLifecycle.addListener(refreshConnectionIf),
+      connectivity.addListener(refreshConnectionIf),
       this.context.sessionStore.state.subscribe((state, previousState) =>
-        refreshIf(!this.user && state.ownerUid !== previousState.ownerUid),
+        refreshConnectionIf(!this.user && state.ownerUid !== previousState.ownerUid),
       ),
       auth.addUserListener((user) => {
         this.user = user;

@@ -101,7 +101,7 @@ describe('WatchSync: sessions', () => {
     expect(link.watchFiles.size).toBe(0);
   });
 
-  it('keeps and reports an unreadable file, and stores the files after it', async () => {
+  it('keeps and reports an unreadable file', async () => {
     await deliverFile('{', OTHER_SESSION_ID);
 
     await deliverFile();
@@ -110,6 +110,12 @@ describe('WatchSync: sessions', () => {
       { sessionId: OTHER_SESSION_ID, fault: 'invalid' },
     ]);
     expect([...link.inboxFiles.keys()]).toEqual([OTHER_SESSION_ID]);
+  });
+
+  it('stores a file that follows an unreadable one', async () => {
+    await deliverFile('{', OTHER_SESSION_ID);
+    await deliverFile();
+
     expect(findWatchSession()).toBeDefined();
   });
 

@@ -137,7 +137,7 @@ export class WeatherMonitor implements BackgroundWorkflow, WindLookup {
 
   private async updatePosition(): Promise<void> {
     const { clock } = this.services;
-    // After a journey, the previous position must not count as current while a fix is pending.
+    // A stale position must not count as current while a fix is pending.
     if (clock.getTime() - this.positionTime > MAX_POSITION_AGE_MS) {
       this.state.setState({ position: null, hasPositionFailed: false });
     }
@@ -159,11 +159,11 @@ export class WeatherMonitor implements BackgroundWorkflow, WindLookup {
   private isRequestDue(position: Coordinate): boolean {
     const now = this.services.clock.getTime();
     const { lastRequest } = this;
-    const wasJustRequested =
+    const isThrottled =
       lastRequest !== null &&
       now - lastRequest.time < RETRY_DELAY_MS &&
       isNearby(lastRequest.position, position);
-    if (wasJustRequested) return false;
+    if (isThrottled) return false;
 
     const { reports, requestFailure } = this.state.getState();
     const report = findLocalReport(reports, position, now);
