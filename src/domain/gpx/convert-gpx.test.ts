@@ -50,6 +50,24 @@ describe('convertGpx: track', () => {
         [-2, -1].map((second) => createFix(second, 0, { lat: 0, lon: 0 })).concat(FIXES),
       ),
     ],
+    [
+      'a cached first point from 3 days earlier',
+      createTrackGpx([createFix(-3 * 86_400, 0), ...FIXES]),
+    ],
+    [
+      'a first segment from 1970',
+      createGpx({
+        segments: formatSegment([0, 1000].map((t) => ({ ...FIXES[0], t }))) + formatSegment(),
+      }),
+    ],
+    [
+      'a trkseg for almost every point',
+      createGpx({
+        segments: [FIXES.slice(0, 2), ...FIXES.slice(2).map((fix) => [fix])]
+          .map((fixes) => formatSegment(fixes))
+          .join(''),
+      }),
+    ],
     ['a point from 1970', createTrackGpx([{ ...FIXES[0], t: 0 }, ...FIXES])],
     [
       'a point without a time',

@@ -1,3 +1,5 @@
+import { greatest, sum } from 'd3-array';
+
 import { computeDistanceM, isValidCoordinate } from '../geo';
 import { MIN_ROUTE_POINT_COUNT } from '../session/build-session';
 import type { GpxFault } from './gpx-error';
@@ -8,6 +10,7 @@ const ZERO_COORDINATE = { lat: 0, lon: 0 };
 const ZERO_COORDINATE_RANGE_M = 10_000;
 /** A receiver whose clock is not set yet reports a date that is years off, such as 1970 or 1980. */
 const MAX_TIME_DEVIATION_MS = 180 * 24 * 3_600_000;
+const MAX_NEIGHBOR_INTERVAL_MS = 12 * 3_600_000;
 
 function isNonZeroCoordinate({ lat, lon }: GpxPoint): boolean {
   return lat !== 0 || lon !== 0;
@@ -22,18 +25,40 @@ function listPositionedPoints(points: readonly GpxPoint[]): GpxPoint[] {
   return isNearZero ? validPoints : validPoints.filter(isNonZeroCoordinate);
 }
 
-/** Returns the points that have a plausible time, in ascending order of time. */
+/** Returns the points that have a time, in ascending order of time. */
 function listTimedPoints(points: readonly GpxPoint[]): GpxPoint[] {
-  const sortedPoints = points
-    .filter(({ t }) => !Number.isNaN(t))
-    .sort((first, second) => first.t - second.t);
-  const medianPoint = sortedPoints[Math.floor(sortedPoints.length / 2)];
-  return sortedPoints.filter(({ t }) => Math.abs(t - medianPoint.t) <= MAX_TIME_DEVIATION_MS);
+  return points.filter(({ t }) => !Number.isNaN(t)).sort((first, second) => first.t - second.t);
+}
+
+/** A cached first fix, or a fix with a wrong clock, is far in time from both of its neighbours. */
+function hasNeighborInTime({ t }: GpxPoint, index: number, points: readonly GpxPoint[]): boolean {
+  const isNearPrevious = index > 0 && t - points[index - 1].t <= MAX_NEIGHBOR_INTERVAL_MS;
+  return (
+    isNearPrevious ||
+    (index + 1 < points.length && points[index + 1].t - t <= MAX_NEIGHBOR_INTERVAL_MS)
+  );
+}
+
+/** Each of `segments` must be in ascending order of time. */
+function dropImplausibleTimes(segments: readonly GpxPoint[][]): GpxPoint[][] {
+  const longestSegment = greatest(segments, (segment) => segment.length) ?? [];
+  const reference = longestSegment[Math.floor(longestSegment.length / 2)];
+  return segments
+    .map((segment) =>
+      segment
+        .filter(hasNeighborInTime)
+        .filter(({ t }) => Math.abs(t - reference.t) <= MAX_TIME_DEVIATION_MS),
+    )
+    .filter((segment) => segment.length > 0);
 }
 
 /** The points of a planned route have no times, or the times when they were created. */
 function isRecordedRoute(route: readonly GpxPoint[]): boolean {
   return route.every((point, index) => index === 0 || point.t >= route[index - 1].t);
+}
+
+function compareStartTimes(first: readonly GpxPoint[], second: readonly GpxPoint[]): number {
+  return first[0].t - second[0].t;
 }
 
 /** Returns the segments of points that have a position and a time, all in ascending order of time. */
@@ -42,10 +67,13 @@ export function listRecordedSegments({ segments, routes }: GpxDocument): GpxPoin
   const recordedSegments = (hasTrack ? segments : routes.filter(isRecordedRoute))
     .map((segment) => listTimedPoints(listPositionedPoints(segment)))
     .filter((segment) => segment.length > 0)
-    .sort((first, second) => first[0].t - second[0].t);
+    .sort(compareStartTimes);
   // Some loggers start a new `trkseg` for every point.
-  const isFragmented = recordedSegments.every((segment) => segment.length === 1);
-  return isFragmented ? [recordedSegments.flat()] : recordedSegments;
+  const singlePointCount = recordedSegments.filter((segment) => segment.length === 1).length;
+  const isFragmented = singlePointCount > sum(recordedSegments, (segment) => segment.length) / 2;
+  return dropImplausibleTimes(isFragmented ? [recordedSegments.flat()] : recordedSegments).sort(
+    compareStartTimes,
+  );
 }
 
 /** Returns the reason why no route remains of `document`. */
