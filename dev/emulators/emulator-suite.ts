@@ -1,18 +1,22 @@
 import { execSync, spawn, spawnSync, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import { closeSync, mkdirSync, openSync, readFileSync } from 'node:fs';
+import { closeSync, mkdirSync, openSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import which from 'which';
 
+import firebaseConfig from '../../firebase.json';
 import { EMULATOR_OPTIONS } from './emulator-connection';
 
 export const LOG_PATH = path.join('.expo', 'emulators.log');
 /** Accounts and synced sessions survive a restart, as the app's own storage does. */
 const DATA_DIRECTORY = path.join('.expo', 'emulator-data');
+/** In the project root, because the CLI resolves paths from the directory of its configuration. */
+const LAN_CONFIG_PATH = '.firebase-dev.json';
 const FIREBASE_ARGUMENTS = [
   'emulators:start',
+  `--config=${LAN_CONFIG_PATH}`,
   '--only=auth,firestore,functions',
   `--project=${EMULATOR_OPTIONS.projectId}`,
   `--import=${DATA_DIRECTORY}`,
@@ -37,6 +41,14 @@ function checkPrerequisites(): void {
     spawnSync('java', ['-version']).status !== 0 && 'Java 17 or later',
   ].filter(Boolean);
   if (missingNames.length > 0) throw new Error(`Install ${missingNames.join(' and ')}.`);
+}
+
+/** Opens Auth and Functions to the local network, so that a phone can reach them. */
+function writeLanConfig(): void {
+  const config = structuredClone(firebaseConfig);
+  config.emulators.auth.host = '0.0.0.0';
+  config.emulators.functions.host = '0.0.0.0';
+  writeFileSync(LAN_CONFIG_PATH, JSON.stringify(config));
 }
 
 function readLog(): string {
@@ -66,6 +78,7 @@ export class EmulatorSuite {
   /** Rejects with a message that names what is missing or what failed. */
   async startEmulators(signal: AbortSignal): Promise<void> {
     checkPrerequisites();
+    writeLanConfig();
     execSync('npm run --silent build:functions', { stdio: 'inherit' });
     mkdirSync(path.dirname(LOG_PATH), { recursive: true });
     // With a file in place of a pipe, the CLI can finish its shutdown even if this process dies.
