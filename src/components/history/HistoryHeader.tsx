@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { RestoreButton } from '@/components/account/RestoreButton';
 import { SyncBadge } from '@/components/account/SyncBadge';
 import { NoticeCard } from '@/components/ui/NoticeCard';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
@@ -23,7 +24,9 @@ export function HistoryHeader(): ReactNode {
           icon="file-alert-outline"
           title={`${formatCount(unreadableCount, 'paddle')} can’t be fully read`}
           message="The damaged data stays on this phone, and your other paddles aren’t affected."
-        />
+        >
+          <RestoreButton />
+        </NoticeCard>
       )}
     </>
   );

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { RestoreButton } from '@/components/account/RestoreButton';
 import { PaceLegend } from '@/components/route-map/PaceLegend';
 import type { MapContent } from '@/components/route-map/RouteLayers';
 import { RouteMap } from '@/components/route-map/RouteMap';
@@ -38,6 +39,7 @@ export function RouteCard({ result, content, onExpand, onRetry }: RouteCardProps
         title="Couldn’t read this route"
         message="The map, charts and splits can’t be shown. Your totals, flags and notes are safe, and nothing has been deleted."
       >
+        <RestoreButton onRestored={onRetry} />
         <Button variant="secondary" label="Try again" onPress={onRetry} />
       </NoticeCard>
     );

@@ -2,6 +2,7 @@ import { AuthError } from '@/services/auth/auth-service';
 import { TEST_LOGIN, TEST_USER } from '@dev/sample-data/test-login';
 import {
   addSession,
+  advanceClock,
   createShortSession,
   editNotes,
   getRecord,
@@ -206,6 +207,34 @@ describe('deleteAccount', () => {
     await jest.advanceTimersByTimeAsync(0);
 
     expect(getRecord(device, sessionId).ownerUid).toBeNull();
+  });
+
+  it('keeps the sessions private when the sign-in lasts a day after a lost request', async () => {
+    await failDeletion('unreachable');
+    advanceClock(device, 86_400_000);
+
+    await switchToSecondAccount();
+
+    expect(listSessionIds(device)).toEqual([]);
+  });
+
+  it('queues the sessions again after a failure', async () => {
+    await failDeletion('unknown');
+
+    expect(listQueuedIds(device)).toEqual([sessionId]);
+  });
+
+  it('on another device leaves the sessions to a new account with the same email address', async () => {
+    await device.services.auth.deleteAccount();
+    await device.account.signOut();
+
+    await device.account.createAccount(TEST_LOGIN);
+    await syncDevices(device);
+
+    const { records } = device.services.cloudSync.server.getUserData(
+      device.account.getSignedInUid(),
+    );
+    expect([...records.keys()]).toEqual([sessionId]);
   });
 
   it('keeps the sessions private after the server refused', async () => {

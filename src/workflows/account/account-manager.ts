@@ -9,7 +9,7 @@ import { StoredValue } from '@/storage/stored-value';
 
 import type { BackgroundWorkflow, WorkflowContext } from '../workflow';
 import { applyAuthTimeout } from './auth-timeout';
-import { adoptSessions, releaseSessions } from './session-ownership';
+import { adoptSessions, releaseSessions, requeueSessions } from './session-ownership';
 
 export interface AccountState {
   /**
@@ -22,6 +22,9 @@ export interface AccountState {
 }
 
 const userSchema = z.object({ uid: z.string(), email: z.string() });
+const deletionSchema = z.object({ uid: z.string(), requestTime: z.number() });
+
+const ID_TOKEN_LIFETIME_MS = 3_600_000;
 
 /** Signs in and out, and updates the `ownerUid` of this device's sessions. */
 export class AccountManager implements BackgroundWorkflow {
@@ -29,13 +32,16 @@ export class AccountManager implements BackgroundWorkflow {
   private readonly transitionMutex = new Mutex();
   /** Present from sign-in until the user signs out. */
   private readonly storedUser: StoredValue<AuthUser>;
-  /** The uid whose deletion the server may have completed. It outlives a crash or a lost response. */
-  private readonly storedDeletionUid: StoredValue<string>;
+  /** The user who signed in last. Signing out does not remove it. */
+  private readonly storedLastUser: StoredValue<AuthUser>;
+  /** A deletion that the server may have completed. It outlives a crash or a lost response. */
+  private readonly storedDeletion: StoredValue<z.infer<typeof deletionSchema>>;
 
   constructor(private readonly context: WorkflowContext) {
     const { storage } = context.services;
     this.storedUser = new StoredValue(storage, 'account/user', userSchema);
-    this.storedDeletionUid = new StoredValue(storage, 'account/deletionUid', z.string());
+    this.storedLastUser = new StoredValue(storage, 'account/lastUser', userSchema);
+    this.storedDeletion = new StoredValue(storage, 'account/deletion', deletionSchema);
   }
 
   startWorkflow(): Unsubscribe {
@@ -68,6 +74,7 @@ export class AccountManager implements BackgroundWorkflow {
 
   /** The account's sessions stay in History, and its unsent changes stay queued. */
   async signOut(): Promise<void> {
+    await this.clearFailedDeletion();
     await this.storedUser.removeValue();
     await this.requireAuth().signOut();
     await this.applyUser(null);
@@ -79,12 +86,17 @@ export class AccountManager implements BackgroundWorkflow {
     const uid = this.getSignedInUid();
     if (uid === null) throw new AuthError('signInExpired', 'No user is signed in');
     await applyAuthTimeout(auth.verifyPassword(password));
-    await this.storedDeletionUid.writeValue(uid);
+    await this.storedDeletion.writeValue({
+      uid,
+      requestTime: this.context.services.clock.getTime(),
+    });
     try {
       await auth.deleteAccount();
     } catch (error) {
       const isOutcomeUnknown = error instanceof AuthError && error.code === 'unreachable';
-      if (!isOutcomeUnknown) await this.storedDeletionUid.removeValue();
+      if (!isOutcomeUnknown) await this.storedDeletion.removeValue();
+      // The server deletes the sessions before the user, so the account may now lack some.
+      await requeueSessions(this.context.sessionStore, uid);
       throw error;
     }
     await this.signOut();
@@ -112,14 +124,32 @@ export class AccountManager implements BackgroundWorkflow {
   /** Idempotent, so the next launch completes a transition that a crash interrupted. */
   private applyUser(user: AuthUser | null): Promise<void> {
     return this.transitionMutex.runExclusive(async () => {
-      const deletionUid = await this.storedDeletionUid.readValue();
-      if (deletionUid !== null && deletionUid !== user?.uid) await this.finishDeletion(deletionUid);
+      const deletion = await this.storedDeletion.readValue();
+      if (deletion && deletion.uid !== user?.uid) await this.finishDeletion(deletion.uid);
       const previousUser = await this.storedUser.readValue();
       if (!user) return this.publishSignOut(previousUser);
       if (user.uid !== previousUser?.uid) await this.storedUser.writeValue(user);
+      await this.replaceLastUser(user);
       await adoptSessions(this.context.sessionStore, user.uid);
       this.state.setState({ status: 'signedIn', user });
     });
+  }
+
+  /** An email address gets a new uid only after its account was deleted, possibly on another device. */
+  private async replaceLastUser(user: AuthUser): Promise<void> {
+    const lastUser = await this.storedLastUser.readValue();
+    if (lastUser?.uid === user.uid) return;
+    if (lastUser?.email === user.email)
+      await releaseSessions(this.context.sessionStore, lastUser.uid);
+    await this.storedLastUser.writeValue(user);
+  }
+
+  /** A deleted account's sign-in ends with its ID token, so one that lasts longer was not deleted. */
+  private async clearFailedDeletion(): Promise<void> {
+    const deletion = await this.storedDeletion.readValue();
+    const now = this.context.services.clock.getTime();
+    if (deletion && now - deletion.requestTime > ID_TOKEN_LIFETIME_MS)
+      await this.storedDeletion.removeValue();
   }
 
   private async finishDeletion(uid: string): Promise<void> {
@@ -127,7 +157,7 @@ export class AccountManager implements BackgroundWorkflow {
     this.publishSignOut(null);
     await releaseSessions(this.context.sessionStore, uid);
     await this.storedUser.removeValue();
-    await this.storedDeletionUid.removeValue();
+    await this.storedDeletion.removeValue();
   }
 
   private publishSignOut(expiredUser: AuthUser | null): void {

@@ -23,3 +23,12 @@ export async function releaseSessions(sessionStore: SessionStore, uid: string): 
       .map((record) => ({ record: { ...record, ownerUid: null, syncState: 'local' } })),
   );
 }
+
+/** Queues every record of `uid` to be pushed again. */
+export async function requeueSessions(sessionStore: SessionStore, uid: string): Promise<void> {
+  await sessionStore.writeRecords(({ records }) =>
+    [...records.values()]
+      .filter(({ ownerUid }) => ownerUid === uid)
+      .map((record) => ({ record: { ...record, syncState: 'local' } })),
+  );
+}

@@ -1,8 +1,11 @@
+import { findDuplicateSession } from '@/domain/gpx/import-identity';
 import { UnreadableSeriesError } from '@/domain/series/series-codec';
+import { createTombstone } from '@/domain/session/edit-session';
 import type { SessionRecord } from '@/domain/session/session';
-import { createPulledRecord } from '@/domain/sync/device-merge';
+import { createPulledRecord, isEdited } from '@/domain/sync/device-merge';
 import { compareVersions } from '@/domain/sync/merge';
 import type { SessionEntry } from '@/domain/sync/protocol';
+import type { SyncedRecord } from '@/domain/sync/synced-record';
 import type { RecordWrite } from '@/storage/session-repository';
 import type { SessionStore } from '@/stores/session-store';
 
@@ -59,6 +62,20 @@ async function storeEntries(run: SyncRun, entries: readonly SessionEntry[]): Pro
   });
 }
 
+/** A session's own export can be imported before the session is pulled. Deletes such unedited copies. */
+async function deleteImportedCopies(run: SyncRun, records: readonly SyncedRecord[]): Promise<void> {
+  await run.sessionStore.writeRecords(({ sessions }) => {
+    run.throwIfCancelled();
+    const imports = sessions.filter((session) => session.source === 'import' && !isEdited(session));
+    return records.flatMap((record) => {
+      if (record.deleted || record.source === 'import') return [];
+      const copy = findDuplicateSession(record.firstPoint, imports);
+      // The earliest time that wins, so that an edit of the copy on another device survives.
+      return copy ? [{ record: createTombstone(copy, Date.parse(copy.updatedAt)) }] : [];
+    });
+  });
+}
+
 /** Stores every change after the checkpoint, page by page, so that an interrupted pull continues. */
 export async function pullChanges(run: SyncRun): Promise<void> {
   let completedCount = 0;
@@ -70,6 +87,7 @@ export async function pullChanges(run: SyncRun): Promise<void> {
     if (page.nextSince === since) return;
     await storeEntries(run, page.entries);
     const records = page.entries.map(({ record }) => record);
+    await deleteImportedCopies(run, records);
     await run.checkpoint.savePage(page.nextSince, records);
 
     completedCount += records.length;

@@ -1,3 +1,5 @@
+import { CloudError } from '@/services/cloud-functions/cloud-functions';
+import { buildChunkKey, buildSummaryKey } from '@/storage/session-repository';
 import { TEST_LOGIN, TEST_USER } from '@dev/sample-data/test-login';
 import {
   addSession,
@@ -225,5 +227,63 @@ describe('pull', () => {
     await syncDevices(device);
 
     expect(listSessionIds(device)).toEqual([sessionId]);
+  });
+});
+
+describe('a pull', () => {
+  async function pushFromOtherDevice() {
+    const otherDevice = await startSignedInDevice(device);
+    const sessionId = await addSession(otherDevice);
+    await syncDevices(otherDevice);
+    return sessionId;
+  }
+
+  it('runs although the push timed out', async () => {
+    const sessionId = await pushFromOtherDevice();
+    await addSession(device);
+    jest
+      .spyOn(cloudSync, 'pushSessions')
+      .mockRejectedValue(new CloudError('unreachable', 'Timeout'));
+
+    await syncDevices(device);
+
+    expect(listSessionIds(device)).toContain(sessionId);
+  });
+
+  it('replaces an imported copy of the session', async () => {
+    const sessionId = await pushFromOtherDevice();
+    await addSession(device, createShortSession({ source: 'import' }));
+
+    await syncDevices(device);
+
+    expect(listSessionIds(device)).toEqual([sessionId]);
+  });
+
+  it('keeps an imported copy that the user has edited', async () => {
+    await pushFromOtherDevice();
+    const copyId = await addSession(device, createShortSession({ source: 'import' }));
+    await editNotes(device, copyId, 'Calm');
+
+    await syncDevices(device);
+
+    expect(listSessionIds(device)).toContain(copyId);
+  });
+});
+
+describe('restoreSessions', () => {
+  it.each([
+    ['chunk', (sessionId) => buildChunkKey(sessionId, 0)],
+    ['summary', buildSummaryKey],
+  ])('replaces a corrupt %s with the cloud copy', async (_, buildKey) => {
+    const encodedSession = createShortSession();
+    const sessionId = await addSession(device, encodedSession);
+    await syncDevices(device);
+    device.services.storage.entries.set(buildKey(sessionId), '{');
+    const restartedDevice = await restartRuntime(device);
+    await jest.advanceTimersByTimeAsync(0);
+
+    await restartedDevice.sync.restoreSessions();
+
+    expect(await readChunks(restartedDevice, sessionId)).toEqual(encodedSession.chunks);
   });
 });

@@ -43,6 +43,10 @@ function classifyError(error: unknown): SyncFailure {
   return error.code === 'unauthenticated' ? 'unauthenticated' : 'server';
 }
 
+function isTransientFailure(failure: SyncFailure | null): boolean {
+  return failure === 'unreachable' || failure === 'server';
+}
+
 /** Decides when to sync, and runs one sync at a time: a push of the queue, then a pull. */
 export class SyncEngine implements BackgroundWorkflow {
   readonly state = createStore<SyncEngineState>(() => INITIAL_STATE);
@@ -93,6 +97,17 @@ export class SyncEngine implements BackgroundWorkflow {
     return this.queuedSync;
   }
 
+  /** Pulls every session again, which replaces local copies that are unreadable. */
+  async restoreSessions(): Promise<void> {
+    await this.syncMutex.runExclusive(async () => {
+      const uid = this.getActiveUid();
+      if (uid === null) return;
+      const checkpoint = await SyncCheckpoint.loadCheckpoint(this.context.services.storage, uid);
+      await checkpoint.savePage(0, []);
+    });
+    await this.syncSessions();
+  }
+
   private getActiveUid(): string | null {
     return this.isStarted ? this.account.getSignedInUid() : null;
   }
@@ -117,8 +132,8 @@ export class SyncEngine implements BackgroundWorkflow {
     const failure = await this.exchangeChanges(uid, cloudSync).then(() => null, classifyError);
     this.publishState(uid, { isSyncing: false, progress: null, failure });
 
-    const isTransient = failure === 'unreachable' || failure === 'server';
-    if (isTransient && appLifecycle.isForeground()) this.scheduleSync(RETRY_DELAY_MS);
+    if (isTransientFailure(failure) && appLifecycle.isForeground())
+      this.scheduleSync(RETRY_DELAY_MS);
   }
 
   private async exchangeChanges(uid: string, cloudSync: CloudSync): Promise<void> {
@@ -137,7 +152,13 @@ export class SyncEngine implements BackgroundWorkflow {
       },
       reportProgress: (progress) => this.publishState(uid, { progress }),
     };
-    this.publishState(uid, { refusedSessions: await pushChanges(run), progress: null });
+    try {
+      this.publishState(uid, { refusedSessions: await pushChanges(run), progress: null });
+    } catch (error) {
+      // A push that keeps timing out on a slow uplink must not block changes from other devices.
+      if (isTransientFailure(classifyError(error))) await pullChanges(run);
+      throw error;
+    }
     await pullChanges(run);
     const lastSyncTime = services.clock.getTime();
     await checkpoint.saveLastSyncTime(lastSyncTime);
