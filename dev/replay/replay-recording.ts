@@ -6,14 +6,20 @@ import { AppRuntime } from '@/workflows/app-runtime';
 import { createFakeClock } from '../fakes/fake-clock';
 import { createFakeServices } from '../fakes/fake-services';
 
+/** JSON writes NaN as null. */
+const coordinateSchema = z
+  .number()
+  .nullable()
+  .transform((degrees) => degrees ?? NaN);
+
 const eventSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.enum(['start', 'pause', 'resume', 'finish', 'restart']), t: z.number() }),
   z.object({ kind: z.literal('flag'), t: z.number(), label: z.string().default('') }),
   z.object({
     kind: z.literal('fix'),
     t: z.number(),
-    lat: z.number(),
-    lon: z.number(),
+    lat: coordinateSchema,
+    lon: coordinateSchema,
     accuracyM: z.number().nullable().default(null),
     speedMps: z.number().nullable().default(null),
   }),
@@ -28,6 +34,20 @@ export interface ReplayResult {
   session: Session;
   /** The stopped runtime whose storage holds the session. */
   runtime: AppRuntime;
+}
+
+/** A fix has only its own timestamp, so its delivery is limited to between the adjacent actions. */
+function listDeliveryTimes(events: readonly z.infer<typeof eventSchema>[]): number[] {
+  const times = events.map(({ t }) => Math.round(t));
+  let nextActionTime = Infinity;
+  for (let index = events.length - 1; index >= 0; index--) {
+    if (events[index].kind === 'fix') times[index] = Math.min(times[index], nextActionTime);
+    else nextActionTime = times[index];
+  }
+  for (let index = 1; index < events.length; index++) {
+    if (events[index].kind === 'fix') times[index] = Math.max(times[index], times[index - 1]);
+  }
+  return times;
 }
 
 /** Runs the events, in delivery order, through the real recorder and storage. */
@@ -46,10 +66,11 @@ export async function replayRecording({
   };
 
   let runtime = await launchRuntime();
-  for (const event of events) {
+  const deliveryTimes = listDeliveryTimes(events);
+  for (const [index, event] of events.entries()) {
     const { recorder } = runtime;
-    // A fix carries its own timestamp, which can be older than its delivery.
-    clock.setTime(Math.round(event.kind === 'fix' ? Math.max(clock.getTime(), event.t) : event.t));
+    clock.setTime(deliveryTimes[index]);
+    if (event.kind !== 'start' && !recorder.state.getState().recording) continue;
     switch (event.kind) {
       case 'start':
         await recorder.startRecording(type);

@@ -22,3 +22,14 @@ test('a recording survives a reload, resumes and finishes', async ({ app, page }
   // 20 minutes at 2.35 m/s, with effort varying by up to 19%.
   await expect(page.getByLabel(/^Distance: (2\.[3-9]|3\.[0-4])\d km$/)).toBeVisible();
 });
+
+test('a long press releases the touch lock', async ({ app, page }) => {
+  await app.openRoute('/record');
+  await app.pressButton('Start');
+  await app.pressButton('Lock touches');
+
+  await page.getByRole('button', { name: 'Hold to unlock' }).hover();
+  await page.mouse.down();
+
+  await app.expectText('Drop Flag');
+});

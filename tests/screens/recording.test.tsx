@@ -157,6 +157,14 @@ describe('the short-session prompt', () => {
     expect(screen.queryByText('Drop Flag')).toBeNull();
   });
 
+  it('does not appear for a long paddle after the device clock is set back', async () => {
+    const { services } = await renderRecording(400);
+    services.clock.setTime(START_TIME - 3_600_000);
+    await advanceTimers(1000);
+    await pressButton('Finish');
+    expect(screen.getByText('Finish this paddle?')).toBeOnTheScreen();
+  });
+
   it('stops offering Discard once the paddle is no longer short', async () => {
     const { services } = await renderRecording(30);
     await pressButton('Finish');

@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import type { RecordingSnapshot } from '@/domain/recording/recording';
-import { hasRoute, isShortRecording } from '@/domain/recording/recording-status';
+import { isShortRecording } from '@/domain/recording/recording-status';
+import { hasRoute } from '@/domain/track/segments';
 
 interface FinishDialogProps {
   recording: RecordingSnapshot;
@@ -34,7 +35,7 @@ export function FinishDialog({
   };
 
   if (isShortRecording(recording, endTime)) {
-    const message = hasRoute(recording)
+    const message = hasRoute(recording.points)
       ? 'It lasted less than a minute.'
       : 'GPS didn’t record a route for it.';
     return (

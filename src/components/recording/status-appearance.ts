@@ -1,6 +1,7 @@
 import type { IconName } from '@/components/ui/Icon';
 import type { RecordingStatus } from '@/domain/recording/recording-status';
 import type { Tone } from '@/themes/theme';
+import { WRITE_FAILURE_TEXT } from '@/workflows/recording-aids/recording-aids';
 
 export interface StatusAppearance {
   title: string;
@@ -55,8 +56,7 @@ export const STATUS_APPEARANCE: Record<RecordingStatus, StatusAppearance> = {
 };
 
 export const WRITE_FAILURE_APPEARANCE: StatusAppearance = {
-  title: 'Storage full',
-  message: 'Still recording. Free up space so that your paddle can be saved.',
+  ...WRITE_FAILURE_TEXT,
   icon: 'content-save-alert-outline',
   tone: 'danger',
 };

@@ -15,6 +15,23 @@ describe('the launch vector', () => {
     );
   });
 
+  it('ignores two wrong first fixes', () => {
+    const points = filterFixes([
+      createFix(0, -5000),
+      createFix(1, -5000),
+      ...createFixes({ startSec: 2, durationSec: 60, speedMps: 0 }),
+    ]);
+    expect(computeLaunchVector(points, createFix(900, 1000)).distanceM).toBeCloseTo(1000, 0);
+  });
+
+  it('stays at the start after a later segment begins', () => {
+    const points = filterFixes([
+      ...createFixes({ durationSec: 60 }),
+      ...createFixes({ startSec: 61, startM: 900, durationSec: 60 }),
+    ]);
+    expect(computeLaunchVector(points, createFix(900, 1000)).distanceM).toBeCloseTo(1000, 0);
+  });
+
   it('ignores a wrong first fix', () => {
     const points = filterFixes([
       createFix(0, -5000),

@@ -2,11 +2,11 @@ import { getCompassPoint } from '../compass';
 import { computeBearingDeg, computeDistanceM, type Coordinate } from '../geo';
 import type { TrackPoint } from '../series/series';
 import type { DistanceUnit } from '../settings';
-import { findFirstRoutePoint } from '../track/segments';
 import { formatDistance, formatShortDistance, joinQuantity } from '../units';
 
 /** Within this distance, GPS error makes the direction meaningless. */
 const AT_LAUNCH_RADIUS_M = 30;
+const MIN_LAUNCH_SEGMENT_MS = 15_000;
 const MAX_SHORT_DISTANCE_M = 300;
 
 /** The straight line from the boat to where the recording started. */
@@ -15,12 +15,22 @@ interface LaunchVector {
   bearingDeg: number;
 }
 
+/** Returns the first point of the first segment that is not a brief position error. */
+function findLaunchPoint(points: readonly TrackPoint[]): TrackPoint | undefined {
+  let segmentStart = points.at(0);
+  for (const point of points) {
+    if (point.segmentIndex !== segmentStart?.segmentIndex) segmentStart = point;
+    else if (point.t - segmentStart.t >= MIN_LAUNCH_SEGMENT_MS) break;
+  }
+  return segmentStart;
+}
+
 /** Returns null while the boat is at the launch. */
 export function computeLaunchVector(
   points: readonly TrackPoint[],
   position: Coordinate,
 ): LaunchVector | null {
-  const launch = findFirstRoutePoint(points);
+  const launch = findLaunchPoint(points);
   if (!launch) return null;
   const distanceM = computeDistanceM(position, launch);
   return distanceM < AT_LAUNCH_RADIUS_M

@@ -8,7 +8,7 @@ import {
 } from '../session/session';
 
 const recordingFlagSchema = flagSchema.omit({ lat: true, lon: true }).extend({
-  /** Null from a tap before the first fix until that fix arrives. */
+  /** Null from a tap without GPS signal until the next fix arrives. */
   position: coordinateSchema.nullable(),
 });
 

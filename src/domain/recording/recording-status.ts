@@ -1,4 +1,4 @@
-import { findFirstRoutePoint } from '../track/segments';
+import { hasRoute } from '../track/segments';
 import { classifyGpsSignal } from './gps-signal';
 import type { RecordingSnapshot } from './recording';
 
@@ -19,16 +19,17 @@ export function getRecordingStatus(recording: RecordingSnapshot, now: number): R
 }
 
 /** Elapsed time includes pauses. It is 0 while a delayed start counts down. */
-export function computeElapsedSec({ startTime }: { startTime: number }, now: number): number {
-  return Math.max(0, (now - startTime) / 1000);
-}
-
-/** Returns whether at least 2 points would be saved. */
-export function hasRoute({ points }: RecordingSnapshot): boolean {
-  return findFirstRoutePoint(points) !== undefined;
+export function computeElapsedSec(
+  { startTime, lastEventTime }: RecordingSnapshot,
+  now: number,
+): number {
+  // `now` is before the last event when the device clock has been set back.
+  return (Math.max(now, lastEventTime, startTime) - startTime) / 1000;
 }
 
 /** Returns whether ending the recording at `endTime` prompts the user to discard it. */
 export function isShortRecording(recording: RecordingSnapshot, endTime: number): boolean {
-  return computeElapsedSec(recording, endTime) < MIN_SESSION_DURATION_SEC || !hasRoute(recording);
+  return (
+    computeElapsedSec(recording, endTime) < MIN_SESSION_DURATION_SEC || !hasRoute(recording.points)
+  );
 }

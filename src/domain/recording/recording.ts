@@ -1,7 +1,12 @@
 import type { Coordinate } from '../geo';
 import type { LocationFix, TrackPoint } from '../series/series';
 import type { SessionInput } from '../session/build-session';
-import { MAX_FLAG_COUNT, MAX_FLAG_LABEL_LENGTH, type Flag } from '../session/session';
+import {
+  MAX_FLAG_COUNT,
+  MAX_FLAG_LABEL_LENGTH,
+  MAX_NOTES_LENGTH,
+  type Flag,
+} from '../session/session';
 import { truncateText } from '../text';
 import { computeCurrentPace, computePace } from '../track/pace';
 import { TrackFilter } from '../track/track-filter';
@@ -9,6 +14,10 @@ import { accumulateInterval, buildTrackProfile, type TrackTotals } from '../trac
 import type { ReceivedFix } from './gps-signal';
 import { PositionTracker } from './position-tracker';
 import type { RecordingFlag, RecordingHeader } from './recording-header';
+
+/** A fix that is this much further ahead of the device clock than the last one has a wrong time. */
+const MAX_CLOCK_LEAD_STEP_MS = 60_000;
+const MAX_FLAG_POSITION_AGE_MS = 30_000;
 
 export interface RecordingSnapshot extends RecordingHeader, TrackTotals {
   /** The same append-only array in every snapshot. Compare `pointCount` to detect a change. */
@@ -27,6 +36,18 @@ export interface RecordingSnapshot extends RecordingHeader, TrackTotals {
 
 export function listPositionedFlags(flags: readonly RecordingFlag[]): Flag[] {
   return flags.flatMap(({ position, ...flag }) => (position ? [{ ...flag, ...position }] : []));
+}
+
+function computeClockLeadMs(fix: ReceivedFix | null): number {
+  return fix ? Math.max(0, fix.t - fix.receivedTime) : 0;
+}
+
+/** A saved flag needs a position. The labels of flags that never got one become the notes. */
+function formatUnpositionedFlags(flags: readonly RecordingFlag[]): string {
+  const lines = flags
+    .filter(({ position, label }) => !position && label !== '')
+    .map(({ label }) => `Flag: ${label}`);
+  return truncateText(lines.join('\n'), MAX_NOTES_LENGTH);
 }
 
 /** The in-memory state of one phone recording. Each fix costs constant time. */
@@ -48,7 +69,11 @@ export class Recording {
   }
 
   addFix(fix: LocationFix, receivedTime: number): void {
+    const previousLeadMs = computeClockLeadMs(this.latestFix);
     this.latestFix = { ...fix, receivedTime };
+    // Accepting one fix from the future would make the track rules drop every fix until that time.
+    if (computeClockLeadMs(this.latestFix) - previousLeadMs > MAX_CLOCK_LEAD_STEP_MS) return;
+
     this.positionTracker.addFix(fix);
     this.positionPendingFlags();
 
@@ -87,7 +112,8 @@ export class Recording {
     if (this.header.flags.length >= MAX_FLAG_COUNT) {
       throw new RangeError(`Recording ${this.header.id} already has ${MAX_FLAG_COUNT} flags`);
     }
-    const flag = { id, t: now, label: '', position: this.getCoordinate() };
+    const hasSignal = now - (this.latestFix?.receivedTime ?? -Infinity) <= MAX_FLAG_POSITION_AGE_MS;
+    const flag = { id, t: now, label: '', position: hasSignal ? this.getCoordinate() : null };
     this.updateHeader({ flags: [...this.header.flags, flag], lastActionTime: now });
     return flag;
   }
@@ -119,7 +145,9 @@ export class Recording {
     };
   }
 
+  /** Flags that still wait for a fix take the last known position. */
   createSessionInput(): SessionInput {
+    this.positionPendingFlags();
     const { id, type, startTime, utcOffsetMin, flags } = this.header;
     return {
       id,
@@ -129,6 +157,7 @@ export class Recording {
       endTime: this.getLastEventTime(),
       utcOffsetMin,
       flags: listPositionedFlags(flags),
+      notes: formatUnpositionedFlags(flags),
       series: { points: this.points, cadence: [], heartRate: [] },
     };
   }

@@ -28,9 +28,9 @@ function hasSegmentNeighbor(
   );
 }
 
-/** Returns the first point that `dropSinglePointSegments` keeps, without copying the track. */
-export function findFirstRoutePoint(points: readonly TrackPoint[]): TrackPoint | undefined {
-  return points.find(hasSegmentNeighbor);
+/** Returns whether `dropSinglePointSegments` would keep a point. */
+export function hasRoute(points: readonly TrackPoint[]): boolean {
+  return points.some(hasSegmentNeighbor);
 }
 
 /** A segment of one point is a position error or a fix from a vehicle. */

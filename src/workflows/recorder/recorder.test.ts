@@ -38,6 +38,22 @@ describe('recording', () => {
     expect(getRecorderState(runtime).recording.pointCount).toBe(11);
   });
 
+  it('drops one fix whose timestamp is a day ahead, and keeps the fixes after it', async () => {
+    const runtime = await startRecording(100);
+    await runtime.services.location.emitFixes([createFix(86_500, 250)]);
+    await deliverFixes(runtime.services, createFixes({ durationSec: 400 }));
+    expect(await finishRecording(runtime)).toMatchObject({ pointCount: 401, elapsedSec: 400 });
+  });
+
+  it('records from the second fix when the device clock is 5 minutes behind', async () => {
+    const runtime = await startRecording();
+    for (const fix of createFixes({ startSec: 300, durationSec: 100 })) {
+      runtime.services.clock.setTime(fix.t - 300_000);
+      await runtime.services.location.emitFixes([fix]);
+    }
+    expect((await finishRecording(runtime)).movingSec).toBe(99);
+  });
+
   it('leaves nothing in storage after Discard', async () => {
     const runtime = await startRecording(300);
     await runtime.recorder.discardRecording();
@@ -155,6 +171,27 @@ describe('flags', () => {
     await runtime.recorder.dropFlag();
     await deliverFixes(runtime.services, createFixes({ startSec: 5, durationSec: 100 }));
     expect((await finishRecording(runtime)).flags).toMatchObject([{ lat: 54, lon: -3 }]);
+  });
+
+  it('take the next fix when they are dropped without signal', async () => {
+    const runtime = await startRecording(100);
+    runtime.services.clock.setTime(START_TIME + 990_000);
+    await runtime.recorder.dropFlag();
+    await deliverFixes(runtime.services, [createFix(1000, 2500)]);
+    expect((await finishRecording(runtime)).flags[0].lat).toBeCloseTo(createFix(1000, 2500).lat, 6);
+  });
+
+  it('take the last point when the signal never returns', async () => {
+    const runtime = await startRecording(100);
+    runtime.services.clock.setTime(START_TIME + 990_000);
+    await runtime.recorder.dropFlag();
+    expect((await finishRecording(runtime)).flags[0].lat).toBeCloseTo(createFix(100, 250).lat, 6);
+  });
+
+  it('keep their label in the notes when there is never a position', async () => {
+    const runtime = await startRecording();
+    await runtime.recorder.labelFlag((await runtime.recorder.dropFlag()).id, 'Heron');
+    expect((await finishRecording(runtime)).notes).toBe('Flag: Heron');
   });
 
   it('are cut to 60 characters without splitting an emoji', async () => {

@@ -175,7 +175,9 @@ export class Recorder {
 
   private exceedsRecoveryGap(recording: Recording, fixTime: number): boolean {
     const gapMs = fixTime - recording.getLastEventTime();
-    return this.state.getState().isInterrupted && gapMs > MAX_RECOVERY_GAP_MS;
+    const { isInterrupted, recording: snapshot } = this.state.getState();
+    // Once this process has recorded a fix, a later gap is an ordinary loss of signal.
+    return isInterrupted && !snapshot?.latestFix && gapMs > MAX_RECOVERY_GAP_MS;
   }
 
   /** Passes `applyChange` the time of the user's action, not the time at which it gets the mutex. */

@@ -82,6 +82,19 @@ describe('after a crash', () => {
     });
   });
 
+  it('keeps recording through a long signal gap that follows such a restart', async () => {
+    const runtime = await restartRuntime(await startRecording(100));
+    await deliverFixes(
+      runtime.services,
+      createFixes({ startSec: 160, startM: 400, durationSec: 100 }),
+    );
+    await deliverFixes(
+      runtime.services,
+      createFixes({ startSec: 4000, startM: 650, durationSec: 100 }),
+    );
+    expect(getRecorderState(runtime).recording.movingMs).toBe(300_000);
+  });
+
   it('stops location updates that arrive hours later, and records none of them', async () => {
     const runtime = await restartRuntime(await startRecording(100));
     await deliverFixes(

@@ -131,3 +131,14 @@ describe('the sunset alert', () => {
     expect(getAlert(runtime).kind).toBe('sunset');
   });
 });
+
+describe('a failed write', () => {
+  it('notifies once while the app is in the background', async () => {
+    jest.useFakeTimers();
+    const { services } = await startRecording();
+    services.appLifecycle.setForeground(false);
+    services.storage.isFull = true;
+    for (const fix of createFixes({ durationSec: 5 })) await deliverFixes(services, [fix]);
+    expect(services.notifications.shownTitles).toEqual(['Storage full']);
+  });
+});

@@ -15,6 +15,11 @@ import type { BackgroundWorkflow, WorkflowContext } from '../workflow';
 const ALERT_CHECK_INTERVAL_MS = 30_000;
 const SUNSET_BANNER_DURATION_MS = 3 * 60_000;
 
+export const WRITE_FAILURE_TEXT = {
+  title: 'Storage full',
+  message: 'Still recording. Free up space so that your paddle can be saved.',
+};
+
 /** Spoken splits and the alerts of a recording. They work with the screen locked. */
 export class RecordingAids implements BackgroundWorkflow {
   readonly state = createStore<{ alert: RecordingAlert | null }>(() => ({ alert: null }));
@@ -28,7 +33,7 @@ export class RecordingAids implements BackgroundWorkflow {
 
   startWorkflow(): Unsubscribe {
     const unsubscribe = this.recorder.state.subscribe((state, previousState) =>
-      this.handleRecorderChange(state, previousState.recording),
+      this.handleRecorderChange(state, previousState),
     );
     return () => {
       unsubscribe();
@@ -41,8 +46,8 @@ export class RecordingAids implements BackgroundWorkflow {
   }
 
   private handleRecorderChange(
-    { recording }: RecorderState,
-    previous: RecordingSnapshot | null,
+    { recording, hasWriteFailed }: RecorderState,
+    previous: RecorderState,
   ): void {
     if (!recording) {
       clearTimeout(this.checkTimer);
@@ -50,7 +55,8 @@ export class RecordingAids implements BackgroundWorkflow {
       this.dismissAlert();
       return;
     }
-    if (previous) this.announceSplit(recording, previous);
+    if (hasWriteFailed && !previous.hasWriteFailed) this.notifyUser(WRITE_FAILURE_TEXT);
+    if (previous.recording) this.announceSplit(recording, previous.recording);
     else this.context.services.notifications.requestPermission();
     this.checkAlerts(recording);
   }
@@ -85,10 +91,14 @@ export class RecordingAids implements BackgroundWorkflow {
   }
 
   private raiseAlert(alert: RecordingAlert): void {
-    const { appLifecycle, haptics, notifications } = this.context.services;
     this.state.setState({ alert });
+    this.notifyUser(alert);
+  }
+
+  private notifyUser({ title, message }: Pick<RecordingAlert, 'title' | 'message'>): void {
+    const { appLifecycle, haptics, notifications } = this.context.services;
     // A background app cannot play a haptic on iOS. A notification vibrates instead.
     if (appLifecycle.isForeground()) haptics.playPattern('warning');
-    else notifications.showNotification(alert.title, alert.message);
+    else notifications.showNotification(title, message);
   }
 }
