@@ -81,10 +81,11 @@ export function createRoute(kind: RouteKind, lengthM: number, seed: number): Rou
   };
 }
 
-/** Returns a speed factor near 1 that drifts over minutes, as a paddler's effort does. */
+/** Returns a speed factor near 1 that drifts over minutes and hours, as a paddler's effort does. */
 export function computeEffort(elapsedSec: number, seed: number): number {
   return (
     1 +
+    0.07 * Math.sin(elapsedSec / 4000) ** 3 +
     0.11 * Math.sin(elapsedSec / 310 + seed) +
     0.06 * Math.sin(elapsedSec / 127 + 2 * seed) +
     0.02 * Math.sin(elapsedSec / 23)

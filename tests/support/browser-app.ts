@@ -13,7 +13,8 @@ const HIDE_DEV_OVERLAYS_STYLE =
 /** Warnings of react-native-web that a phone does not log. */
 const BROWSER_ONLY_WARNINGS =
   /`useNativeDriver` is not supported|props\.pointerEvents is deprecated/;
-const LAYOUT_DELAY_MS = 250;
+const LAYOUT_DELAY_MS = 100;
+const LAYOUT_PASS_COUNT = 3;
 
 /** Drives the dev entry point in the browser. */
 class BrowserApp {
@@ -92,6 +93,19 @@ class BrowserApp {
     }, settings);
   }
 
+  /** A resize causes a render, then layout events, then another render. */
+  async waitForLayout() {
+    for (let passIndex = 0; passIndex < LAYOUT_PASS_COUNT; passIndex++) {
+      await this.page.waitForTimeout(LAYOUT_DELAY_MS);
+      await this.page.evaluate(
+        () =>
+          new Promise((resolve) =>
+            requestAnimationFrame(() => requestIdleCallback(() => resolve(), { timeout: 1000 })),
+          ),
+      );
+    }
+  }
+
   /** Writes `screenshots/<name>.<width>.<theme>.png`. `scrollTarget` is scrolled to the top first. */
   async captureScreen(name, scrollTarget) {
     this.devTools ??= await this.page.context().newCDPSession(this.page);
@@ -100,7 +114,7 @@ class BrowserApp {
       await this.page.setViewportSize(size);
       for (const appearance of ['light', 'dark']) {
         await this.applySettings({ appearance });
-        await this.page.waitForTimeout(LAYOUT_DELAY_MS);
+        await this.waitForLayout();
         await scrollTarget?.evaluate((element) => element.scrollIntoView({ block: 'start' }));
         const path = `screenshots/${name}.${size.width}.${appearance}.png`;
         await this.page.screenshot({ path, style: HIDE_DEV_OVERLAYS_STYLE });

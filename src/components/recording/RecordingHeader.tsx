@@ -12,7 +12,7 @@ import { PADDLE_TYPE_LABELS } from '@/domain/session/session-labels';
 import { formatShortDistance } from '@/domain/units';
 import { useCompactLayout } from '@/hooks/use-compact-layout';
 import { useSettings } from '@/hooks/use-settings';
-import { spacing } from '@/themes/tokens';
+import { spacing, touchTargets } from '@/themes/tokens';
 
 interface RecordingHeaderProps {
   recording: RecordingSnapshot;
@@ -57,6 +57,7 @@ export function RecordingHeader({
         isTinted
         icon={isLocked ? 'lock' : 'lock-open-variant-outline'}
         label="Lock touches"
+        hitSlop={(touchTargets.onWater - touchTargets.standard) / 2}
         disabled={isLocked}
         onPress={onLock}
       />

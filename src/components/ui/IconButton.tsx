@@ -10,7 +10,7 @@ import { Touchable } from './Touchable';
 
 interface IconButtonProps extends Pick<
   PressableProps,
-  'aria-valuetext' | 'onLongPress' | 'onPressOut'
+  'aria-valuetext' | 'hitSlop' | 'onLongPress' | 'onPressOut'
 > {
   icon: IconName;
   /** The accessible name. */
