@@ -8,7 +8,6 @@ import { formatDuration } from '@/domain/units';
 import { useCompactLayout } from '@/hooks/use-compact-layout';
 import { useRecordingCompletion } from '@/hooks/use-recording-completion';
 import { useRuntime } from '@/hooks/use-runtime';
-import { spacing } from '@/themes/tokens';
 
 export function Countdown({ remainingMs }: { remainingMs: number }): ReactNode {
   const { isShort } = useCompactLayout();
