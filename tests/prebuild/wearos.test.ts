@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { existsSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 
 import { XMLParser } from 'fast-xml-parser';
@@ -103,5 +103,25 @@ describe('the Wear OS target after expo prebuild', () => {
     const fontFiles = readModuleFile(':wear', 'build.gradle').match(/(?<=\$fontPackages).+\.ttf/g);
 
     expect(fontFiles.filter((file) => existsSync(path.join(fontPackages, file)))).toHaveLength(4);
+  });
+});
+
+describe('the Wear OS drawables', () => {
+  const SOURCE_DIRECTORY = 'watch/wearos/app/src/main';
+  const listFiles = (directory) =>
+    readdirSync(path.join(getPrebuildDirectory(), directory), { recursive: true });
+
+  it('exist for every reference in the Kotlin source', () => {
+    const referencedNames = listFiles(SOURCE_DIRECTORY)
+      .filter((fileName) => fileName.endsWith('.kt'))
+      .flatMap(
+        (fileName) =>
+          readNativeFile(`${SOURCE_DIRECTORY}/${fileName}`).match(/(?<=R\.drawable\.)\w+/g) ?? [],
+      );
+    const drawableNames = [`${SOURCE_DIRECTORY}/res/drawable`, 'android/wear-resources/drawable']
+      .flatMap(listFiles)
+      .map((fileName) => path.parse(fileName).name);
+
+    expect(new Set(drawableNames)).toEqual(new Set(referencedNames));
   });
 });

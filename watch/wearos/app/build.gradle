@@ -54,6 +54,8 @@ android {
   }
 
   sourceSets.main.res.srcDir(fontResourceDirectory)
+  // plugins/with-wear-icons.ts generates these drawables.
+  sourceSets.main.res.srcDir(new File(rootDir, 'wear-resources'))
 }
 
 kotlin {

@@ -1,5 +1,0 @@
-<!-- "pause" from Material Design Icons by Pictogrammers, Apache License 2.0. -->
-<vector xmlns:android="http://schemas.android.com/apk/res/android"
-  android:width="24dp" android:height="24dp" android:viewportWidth="24" android:viewportHeight="24">
-  <path android:fillColor="#FFFFFF" android:pathData="M14,19H18V5H14M6,19H10V5H6V19Z" />
-</vector>
