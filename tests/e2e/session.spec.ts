@@ -155,3 +155,18 @@ test('the share image is a PNG of the card', async ({ app }) => {
   // A PNG's header has the width at byte 16 and the height at byte 20.
   expect([content.readUInt32BE(16), content.readUInt32BE(20)]).toEqual([360, 450]);
 });
+
+test('a corrupt route is restored from the backup', async ({ app, page }) => {
+  await app.pressButton('Back');
+  await page.evaluate(() => wakelineDev.signInTestUser(wakelineDev.runtime));
+  await app.expectText('Synced');
+  await page.evaluate(() => {
+    const [{ id }] = wakelineDev.runtime.sessionStore.state.getState().sessions;
+    localStorage.setItem(`wakeline/v1/series/${id}/0`, '{');
+  });
+  await page.getByRole('button', { name: /^Kayak, / }).click();
+
+  await app.pressButton('Restore from backup');
+
+  await expect(page.getByLabel(/^Map of the route/)).toBeVisible();
+});

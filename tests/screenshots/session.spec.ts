@@ -113,6 +113,9 @@ test('unreadable and missing sessions', async ({ app, page }) => {
   await app.openRoute(`/session/${sessionId}`);
   await app.expectText('Couldn’t read this route');
   await app.captureScreen('session-unreadable-route');
+  await page.evaluate(() => wakelineDev.signInTestUser(wakelineDev.runtime));
+  await app.expectText('Restore from backup');
+  await app.captureScreen('session-unreadable-route-signed-in');
 
   await corruptValue(`wakeline/v1/sessions/${sessionId}`);
   await app.openRoute(`/session/${sessionId}`);
