@@ -92,6 +92,10 @@ describe('a lost response to a push', () => {
       await pushSessions(request);
       throw new CloudError('unreachable', 'Simulated');
     });
+    // A successful pull would confirm the push, and it would not be repeated.
+    jest
+      .spyOn(cloudSync, 'pullSessions')
+      .mockRejectedValueOnce(new CloudError('unreachable', 'Simulated'));
     const sessionId = await addSession(first);
     await syncDevices(first);
     const documents = await readDocumentTree(`users/${uid}`);
