@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 
 import { SegmentedControl, type SegmentOption } from '@/components/ui/SegmentedControl';
 import { PADDLE_TYPES, type PaddleType, type Session } from '@/domain/session/session';
@@ -19,10 +19,8 @@ export function ProgressView({ sessions }: { sessions: readonly Session[] }): Re
     () => sessions.filter(({ type }) => typeFilter === undefined || type === typeFilter),
     [sessions, typeFilter],
   );
-  // The personal bests render after the totals, in steps that touches can interrupt.
-  const deferredSessions = useDeferredValue(filteredSessions, []);
   const paddledTypes = PADDLE_TYPES.filter((type) =>
-    deferredSessions.some((session) => session.type === type),
+    filteredSessions.some((session) => session.type === type),
   );
 
   return (

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { ConflictNotice } from '@/components/account/ConflictNotice';
@@ -27,8 +27,6 @@ export function SessionContent({ session, result, onRetry }: SessionContentProps
   const [highlightedFlagId, setHighlightedFlagId] = useState<string | null>(null);
 
   const { analysis } = result;
-  // The cards below the stats render after the map, in steps that touches can interrupt.
-  const deferredAnalysis = useDeferredValue(analysis);
   const { flags, wind } = session;
   const route = analysis?.route ?? null;
   const mapContent = useMemo(
@@ -51,11 +49,9 @@ export function SessionContent({ session, result, onRetry }: SessionContentProps
       />
       <SessionStats session={session} />
       <SessionPersonalBests session={session} />
-      {wind && <SessionWind wind={wind} points={deferredAnalysis?.series.points ?? []} />}
-      {deferredAnalysis && (
-        <SessionCharts session={session} analysis={deferredAnalysis} cursor={cursor} />
-      )}
-      {deferredAnalysis && <SplitsCard analysis={deferredAnalysis} />}
+      {wind && <SessionWind wind={wind} points={analysis?.series.points ?? []} />}
+      {analysis && <SessionCharts session={session} analysis={analysis} cursor={cursor} />}
+      {analysis && <SplitsCard analysis={analysis} />}
       <FlagList
         session={session}
         timeline={analysis?.timeline}
