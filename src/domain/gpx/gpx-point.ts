@@ -11,7 +11,9 @@ export interface GpxPoint extends LocationFix {
 
 /** Accepts a decimal comma, which apps write when they format numbers in the user's locale. */
 function parseDecimal(text: string | null | undefined): number {
-  return text?.trim() ? Number(text.replace(',', '.')) : NaN;
+  if (!text?.trim()) return NaN;
+  const value = Number(text);
+  return Number.isNaN(value) ? Number(text.replace(',', '.')) : value;
 }
 
 /** Each vendor has its own namespace and nesting for sensor values, so only the name decides. */
@@ -41,9 +43,10 @@ function assignField(point: GpxPoint, localName: string, text: string): void {
   }
 }
 
-function assignFields(point: GpxPoint, element: XmlElement): void {
-  for (const child of element.children) {
-    if (typeof child === 'string') assignField(point, getLocalName(element.tagName), child);
+function assignFields(point: GpxPoint, { tagName, children }: XmlElement): void {
+  for (let index = 0; index < children.length; index++) {
+    const child = children[index];
+    if (typeof child === 'string') assignField(point, getLocalName(tagName), child);
     else assignFields(point, child);
   }
 }

@@ -87,6 +87,18 @@ describe('parseGpx', () => {
     });
   });
 
+  it.each([
+    '<ele>3</ele>',
+    '<extensions>\n <ns3:TrackPointExtension>\n  <ns3:hr> 140 </ns3:hr>\n  <ns3:cad>60</ns3:cad>\n </ns3:TrackPointExtension>\n</extensions>',
+    '<extensions><hr xmlns="urn:example">140</hr><cad/><hAcc>4.5</hAcc></extensions>',
+    '<extensions><time>12</time><cadence></cadence></extensions>',
+  ])('reads a point with %j the same with and without a comment in it', async (content) => {
+    const parsePoints = (pointContent) =>
+      parseGpx(createGpx({ segments: formatSegment(undefined, pointContent) }));
+
+    expect(await parsePoints(content)).toEqual(await parsePoints(`<!-- comment -->${content}`));
+  });
+
   it('reports ascending progress in a long file', async () => {
     const gpx = createGpx({ segments: formatSegment(createFixes({ durationSec: 5000 })) });
     const fractions = [];

@@ -1,5 +1,6 @@
 import { assertCompleteGpx } from './gpx-format';
 import { readGpxPoint, type GpxPoint } from './gpx-point';
+import { readTrackPointElement } from './track-point-element';
 import { getLocalName, listChildElements, listElementTexts, XmlReader } from './xml-reader';
 import type { XmlElement } from './xml-reader';
 
@@ -33,7 +34,7 @@ function readTag(reader: XmlReader, localName: string, document: GpxDocument): v
   const { segments, routes } = document;
   switch (localName) {
     case 'trkpt':
-      segments.at(-1)?.push(readGpxPoint(reader.readElement({ keepWhitespace: false })));
+      segments.at(-1)?.push(readGpxPoint(readTrackPointElement(reader)));
       break;
     case 'rtept':
       routes.at(-1)?.push(readGpxPoint(reader.readElement({ keepWhitespace: false })));

@@ -86,6 +86,14 @@ export class XmlReader {
     }
   }
 
+  /** Advances past the element that was found last if the sticky `pattern` matches all of it. */
+  matchElement(pattern: RegExp): RegExpExecArray | null {
+    pattern.lastIndex = this.markupOffset;
+    const match = pattern.exec(this.text);
+    if (match) this.advanceTo(pattern.lastIndex);
+    return match;
+  }
+
   /** Markup that is never closed ends at offset -1 or in the sentinel. */
   private advanceTo(endOffset: number): void {
     const documentLength = this.text.length - END_SENTINEL.length;

@@ -49,20 +49,21 @@ export function interpolateMovingMs(
 export function computeFastestTimeSec(profile: TrackProfile, windowM: number): number | null {
   if (profile.distanceM < windowM) return null;
   const { cumulativeDistanceM: distances, cumulativeMovingMs: times } = profile;
+  const pointCount = distances.length;
   let fastestMs = Infinity;
   let endIndex = 0;
 
   // Time is linear in distance between points, so the fastest window starts or ends on a point.
-  for (let startIndex = 0; endIndex < distances.length; startIndex++) {
+  for (let startIndex = 0; endIndex < pointCount; startIndex++) {
     const endM = distances[startIndex] + windowM;
     // The windows that end on a point and start in the interval before startIndex.
-    for (; endIndex < distances.length && distances[endIndex] < endM; endIndex++) {
+    for (; endIndex < pointCount && distances[endIndex] < endM; endIndex++) {
       if (startIndex === 0 || times[endIndex] - times[startIndex] >= fastestMs) continue;
       const startMs = interpolateMovingMs(profile, startIndex, distances[endIndex] - windowM);
       fastestMs = Math.min(fastestMs, times[endIndex] - startMs);
     }
     // The window that starts on startIndex. As above, its whole intervals give a lower bound.
-    if (endIndex < distances.length && times[endIndex - 1] - times[startIndex] < fastestMs) {
+    if (endIndex < pointCount && times[endIndex - 1] - times[startIndex] < fastestMs) {
       const endMs = interpolateMovingMs(profile, endIndex, endM);
       fastestMs = Math.min(fastestMs, endMs - times[startIndex]);
     }
