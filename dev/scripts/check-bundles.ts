@@ -39,7 +39,7 @@ function findSourceErrors(exportDirectory: string, platform: string): string[] {
 function findFontErrors(exportDirectory: string): string[] {
   return Object.values(readJson(path.join(exportDirectory, 'assetmap.json'), assetMapSchema))
     .filter(({ name, type }) => ['otf', 'ttf'].includes(type) && !ALLOWED_FONT_NAMES.includes(name))
-    .map(({ name }) => `The export contains the unused font ${name}`);
+    .map(({ name }) => `The export contains the unexpected font ${name}`);
 }
 
 const exportDirectory = process.argv[2];
@@ -51,5 +51,5 @@ if (errors.length > 0) {
   console.error(errors.join('\n'));
   process.exitCode = 1;
 } else {
-  console.log('The production bundles contain no dev file and no unused font.');
+  console.log('The production bundles contain no dev file and no unexpected font.');
 }
