@@ -6,6 +6,7 @@ import type { CloudSync } from '@/services/cloud-sync/cloud-sync';
 import { combineSubscriptions, type Unsubscribe } from '@/services/unsubscribe';
 
 import type { AccountManager } from '../account/account-manager';
+import { coalesceRuns } from '../coalesce-runs';
 import type { BackgroundWorkflow, WorkflowContext } from '../workflow';
 import { pullChanges } from './pull-changes';
 import { pushChanges, type RefusedSession } from './push-changes';
@@ -51,7 +52,7 @@ function isTransientFailure(failure: SyncFailure | null): boolean {
 export class SyncEngine implements BackgroundWorkflow {
   readonly state = createStore<SyncEngineState>(() => INITIAL_STATE);
   private readonly syncMutex = new Mutex();
-  private queuedSync: Promise<void> | null = null;
+  private readonly enqueueSync = coalesceRuns(this.syncMutex, () => this.runSync());
   private timer: ReturnType<typeof setTimeout> | undefined;
   private isStarted = false;
 
@@ -90,11 +91,7 @@ export class SyncEngine implements BackgroundWorkflow {
 
   /** Resolves when a sync that started after this call has ended. `state` reports a failure. */
   syncSessions(): Promise<void> {
-    this.queuedSync ??= this.syncMutex.runExclusive(() => {
-      this.queuedSync = null;
-      return this.runSync();
-    });
-    return this.queuedSync;
+    return this.enqueueSync();
   }
 
   /** Pulls every session again, which replaces local copies that are unreadable. */

@@ -7,6 +7,7 @@ import type { FileType } from '@/services/file-sharing/file-sharing';
 import { combineSubscriptions, type Unsubscribe } from '@/services/unsubscribe';
 import type { WatchLink, WatchStatus } from '@/services/watch-link/watch-link';
 
+import { coalesceRuns } from '../coalesce-runs';
 import type { SessionSaver } from '../session-saver';
 import type { BackgroundWorkflow, WorkflowContext } from '../workflow';
 
@@ -34,8 +35,7 @@ export class WatchSync implements BackgroundWorkflow {
   }));
   private readonly syncMutex = new Mutex();
   private readonly link: WatchLink;
-  /** The sync that has not started yet. Further requests share it. */
-  private queuedSync: Promise<void> | null = null;
+  private readonly enqueueSync = coalesceRuns(this.syncMutex, () => this.runSync());
 
   constructor(
     private readonly context: WorkflowContext,
@@ -62,16 +62,7 @@ export class WatchSync implements BackgroundWorkflow {
 
   /** Every step is idempotent, so the next call repeats whatever fails. Never rejects. */
   syncWatch(): Promise<void> {
-    this.queuedSync ??= this.syncMutex.runExclusive(async () => {
-      this.queuedSync = null;
-      const results = await Promise.allSettled([
-        this.refreshStatus(),
-        this.link.sendSettings(encodeWatchSettings(this.context.settingsStore.getSettings())),
-        this.importInbox(),
-      ]);
-      this.state.setState({ hasLinkError: results.some(({ status }) => status === 'rejected') });
-    });
-    return this.queuedSync;
+    return this.enqueueSync();
   }
 
   /** Opens the share sheet with an inbox file, so that its data can be recovered elsewhere. */
@@ -79,6 +70,15 @@ export class WatchSync implements BackgroundWorkflow {
     const file = this.context.services.fileSharing.createFile(`${sessionId}.json`, JSON_FILE_TYPE);
     file.appendContent(await this.link.readInboxFile(sessionId));
     await file.openShareSheet();
+  }
+
+  private async runSync(): Promise<void> {
+    const results = await Promise.allSettled([
+      this.refreshStatus(),
+      this.link.sendSettings(encodeWatchSettings(this.context.settingsStore.getSettings())),
+      this.importInbox(),
+    ]);
+    this.state.setState({ hasLinkError: results.some(({ status }) => status === 'rejected') });
   }
 
   private async refreshStatus(): Promise<void> {
