@@ -9,6 +9,7 @@ import { useAsyncAction } from '@/hooks/use-async-action';
 import { useServices } from '@/hooks/use-runtime';
 import { useToast } from '@/hooks/use-toast';
 import { GPX_FILE_TYPE } from '@/services/file-sharing/file-sharing';
+import { yieldToEventLoop } from '@/workflows/yield-to-event-loop';
 
 interface ExportGpxButtonProps {
   session: Session;
@@ -25,7 +26,7 @@ export function ExportGpxButton({ session, series }: ExportGpxButtonProps): Reac
       return;
     }
     // Writing a long track blocks JavaScript, so the busy indicator renders first.
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await yieldToEventLoop();
     const file = fileSharing.createFile(formatGpxFileName(session), GPX_FILE_TYPE);
     file.appendContent(writeGpx(session, series));
     await file.openShareSheet();
