@@ -23,18 +23,12 @@ export default function CreateAccountRoute(): ReactNode {
   useReturnToAccount(status === 'signedIn' || status === 'unavailable');
 
   return (
-    <AccountFormScreen
-      title="New account"
-      form={form}
-      submitLabel="Create account"
-      introduction={
-        <FormIntroduction
-          illustration={<SyncIllustration />}
-          title="Back up your paddles"
-          message="Your routes, flags and notes sync privately between your phones."
-        />
-      }
-    >
+    <AccountFormScreen title="New account" form={form} submitLabel="Create account">
+      <FormIntroduction
+        illustration={<SyncIllustration />}
+        title="Back up your paddles"
+        message="Your routes, flags and notes sync privately between your phones."
+      />
       <EmailField
         control={form.control}
         name="email"

@@ -67,8 +67,8 @@ export default function DeleteAccountRoute(): ReactNode {
       form={form}
       submitLabel="Delete my account"
       submitVariant="danger"
-      introduction={<DeletionConsequences />}
     >
+      <DeletionConsequences />
       <PasswordField
         control={form.control}
         name="password"

@@ -47,18 +47,12 @@ export default function ResetPasswordRoute(): ReactNode {
     );
   }
   return (
-    <AccountFormScreen
-      title={TITLE}
-      form={form}
-      submitLabel="Send link"
-      introduction={
-        <FormIntroduction
-          illustration={<IconBadge icon="lock-reset" size={80} />}
-          title="Need a new password?"
-          message="We’ll email you a link to choose one. If it doesn’t arrive, check your spam."
-        />
-      }
-    >
+    <AccountFormScreen title={TITLE} form={form} submitLabel="Send link">
+      <FormIntroduction
+        illustration={<IconBadge icon="lock-reset" size={80} />}
+        title="Need a new password?"
+        message="We’ll email you a link to choose one. If it doesn’t arrive, check your spam."
+      />
       <EmailField
         control={form.control}
         name="email"

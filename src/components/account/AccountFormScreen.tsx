@@ -14,7 +14,6 @@ import type { FormSubmission } from './use-account-form';
 
 interface AccountFormScreenProps {
   title: string;
-  introduction: ReactNode;
   form: FormSubmission;
   submitLabel: string;
   submitVariant?: 'primary' | 'danger';
@@ -36,7 +35,6 @@ function FormError({ message }: { message: string }): ReactNode {
 /** The button and the reason that it failed stay in view, above the keyboard. */
 export function AccountFormScreen({
   title,
-  introduction,
   form,
   submitLabel,
   submitVariant,
@@ -57,7 +55,6 @@ export function AccountFormScreen({
         </>
       }
     >
-      {introduction}
       {children}
     </ScrollScreen>
   );

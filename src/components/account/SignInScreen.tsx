@@ -45,12 +45,8 @@ export function SignInScreen({ expiredEmail }: { expiredEmail?: string }): React
   const isExpired = expiredEmail !== undefined;
 
   return (
-    <AccountFormScreen
-      title="Account"
-      form={form}
-      submitLabel="Sign in"
-      introduction={<SignInIntroduction isExpired={isExpired} />}
-    >
+    <AccountFormScreen title="Account" form={form} submitLabel="Sign in">
+      <SignInIntroduction isExpired={isExpired} />
       <EmailField
         control={form.control}
         name="email"
